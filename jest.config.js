@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@shopify/flash-list',
-  'any-ascii',
   'p-timeout',
   'react-error-boundary',
   'sql-template-tag',

@@ -4,16 +4,7 @@ import type { Sql } from 'sql-template-tag';
 import type { SqliteConnection, SqlValue } from '@/services/sqlite';
 
 import { migrate } from './migrate';
-
-export interface Reader {
-  all<Row>(query: Sql): Promise<Row[]>;
-}
-
-export interface Transaction extends Reader {
-  /** Resolves to the number of rows changed. */
-  run(statement: Sql): Promise<number>;
-  runScript(statements: string): Promise<void>;
-}
+import type { Reader, Transaction } from './query';
 
 export interface Database extends Reader {
   /** All or nothing. Inside `work`, read through `tx`: the database itself is waiting for it. */

@@ -16,8 +16,7 @@ export interface Ownership {
 }
 
 export type PurchaseResult =
-  | ({ status: 'purchased' } & Ownership)
-  | { status: 'pending' | 'cancelled' | 'failed' };
+  ({ status: 'purchased' } & Ownership) | { status: 'pending' | 'cancelled' | 'failed' };
 
 /** Every read throws when the store is unreachable. Null means that nothing is owned. */
 export interface Billing {

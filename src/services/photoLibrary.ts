@@ -6,6 +6,10 @@ export interface LibraryAccess {
   canAsk: boolean;
 }
 
+export function hasAccess({ level }: LibraryAccess): boolean {
+  return level === 'full' || level === 'limited';
+}
+
 /** What tells a photo from another that took over its id, as happens after a phone transfer. */
 export interface Fingerprint {
   filename: string;

@@ -7,6 +7,7 @@ import type { Billing } from './billing';
 import type { AppStateSource, Clock, Links, Locale, SecureStorage } from './device';
 import type { Geocoder } from './geocoder';
 import type { ImageExport } from './imageExport';
+import type { Lifecycle } from './lifecycle';
 import type { PagerProps } from './pager';
 import type { PhotoLibrary } from './photoLibrary';
 import type { WidgetStore } from './widgetStore';
@@ -29,3 +30,12 @@ export interface Services {
   newId(): string;
   Pager: ComponentType<PagerProps>;
 }
+
+/** The services of a started app. */
+export interface Runtime extends Services {
+  db: Database;
+  lifecycle: Lifecycle;
+}
+
+/** Names the services that a function needs. */
+export type Uses<Name extends keyof Runtime> = Pick<Runtime, Name>;
