@@ -1,0 +1,174 @@
+import { Mutex } from 'async-mutex';
+import { uniqBy, without } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { readListedPhotos } from '@/features/photos/api/photos.api';
+import { assetIdsOf, inOrderOf, type Photo } from '@/features/photos/engine/photo';
+import { todayOn } from '@/lib/time';
+import type { Uses } from '@/services/services';
+
+import { dealCards } from '../api/decks.api';
+import { readTally, recordStep, SUITS_ANY_DECK, undoStep, type DayTally } from '../api/steps.api';
+import { ROUND_SIZE, type Decision } from '../engine/actions';
+import type { Deck } from '../engine/decks';
+
+const REFILL_BELOW = 8;
+
+interface Step {
+  card: Photo;
+  decisions: Decision[];
+}
+
+export interface SessionState {
+  deck: Deck;
+  /** The top card first. */
+  cards: Photo[];
+  status: 'dealing' | 'dealt' | 'exhausted' | 'failed';
+  saved: DayTally;
+  /** Steps that have left the screen and are still being written. */
+  unsaved: Step[];
+  isRoundOver: boolean;
+  /** The card that has come back, and the way in which it had left. */
+  returned: Decision | null;
+  replaySkipsUntil: number;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  openDeck(deck: Deck, options?: { withSkipped: boolean }): Promise<void>;
+  /** Ignored unless the first decision is about the top card, so nothing lands twice. */
+  decide(decisions: Decision[]): Promise<void>;
+  undo(): Promise<void>;
+  /** Catches up with changes made outside Drift. */
+  refresh(): Promise<void>;
+  startNextRound(): void;
+}
+
+interface Listener {
+  onSaved(decisions: Decision[]): void;
+  onFailure(message: string): void;
+}
+
+export function sortedToday({ saved, unsaved }: SessionState): number {
+  const decisions = unsaved.flatMap((step) => step.decisions);
+  return saved.sorted + decisions.filter(({ action }) => action !== 'skip').length;
+}
+
+export function canUndo({ saved, unsaved }: SessionState): boolean {
+  return saved.undoable + unsaved.length > 0;
+}
+
+/** The screen follows the store at once. The database follows behind, one job at a time. */
+export function createSession(
+  services: Uses<'db' | 'clock' | 'random' | 'newId'>,
+  firstDeck: Deck,
+  listener: Listener,
+): Session {
+  const { db, clock } = services;
+  const jobs = new Mutex();
+  const store = createStore<SessionState>(() => ({
+    deck: firstDeck,
+    cards: [],
+    status: 'dealing',
+    saved: { sorted: 0, steps: 0, undoable: 0 },
+    unsaved: [],
+    isRoundOver: false,
+    returned: null,
+    replaySkipsUntil: 0,
+  }));
+  const { getState, setState } = store;
+
+  const readCards = (assetIds: string[]): Promise<Photo[]> =>
+    readListedPhotos(db, assetIds, sql`${SUITS_ANY_DECK} AND NOT p.isMarked`);
+
+  /** Runs a job in its turn, then tops up the cards. */
+  function enqueue(job: () => Promise<void>): Promise<void> {
+    return jobs
+      .runExclusive(async () => {
+        await job();
+        await topUp();
+      })
+      .catch(() => setState({ status: 'failed' }));
+  }
+
+  async function topUp(): Promise<void> {
+    const { deck, cards, unsaved, replaySkipsUntil } = getState();
+    if (cards.length >= REFILL_BELOW) return;
+    const dealt = [...unsaved.map((step) => step.card), ...cards];
+    const hand = await dealCards(services, { deck, dealt, replaySkipsUntil });
+    if (getState().deck !== deck) return;
+    setState((state) => ({
+      cards: [...state.cards, ...hand],
+      status: hand.length + dealt.length === 0 ? 'exhausted' : 'dealt',
+    }));
+  }
+
+  async function recount(): Promise<void> {
+    setState({ saved: await readTally(db, todayOn(clock)) });
+  }
+
+  function putOnTop(card: Photo, returned: Decision): void {
+    setState(({ cards }) => ({
+      cards: uniqBy([card, ...cards], (photo) => photo.momentId),
+      status: 'dealt',
+      isRoundOver: false,
+      returned,
+    }));
+  }
+
+  return {
+    store,
+
+    openDeck(deck, options) {
+      const replaySkipsUntil = options?.withSkipped ? clock.now() : 0;
+      setState({ deck, cards: [], status: 'dealing', isRoundOver: false, replaySkipsUntil });
+      return enqueue(recount);
+    },
+
+    async decide(decisions) {
+      const { cards, saved, unsaved, isRoundOver } = getState();
+      const [card] = cards;
+      const [decision] = decisions;
+      if (!card || card.assetId !== decision?.assetId || isRoundOver) return;
+
+      const step = { card, decisions };
+      setState({
+        cards: cards.slice(1),
+        unsaved: [...unsaved, step],
+        isRoundOver: (saved.steps + unsaved.length + 1) % ROUND_SIZE === 0,
+        returned: null,
+      });
+      await enqueue(async () => {
+        const tally = await recordStep(services, decisions).catch(() => null);
+        setState((state) => ({
+          saved: tally ?? state.saved,
+          unsaved: without(state.unsaved, step),
+        }));
+        if (tally) return listener.onSaved(decisions);
+        putOnTop(card, decision);
+        listener.onFailure('Couldn’t save that. The photo is back on top.');
+      });
+    },
+
+    undo: () =>
+      enqueue(async () => {
+        const decisions = await undoStep(services).catch(() => null);
+        if (!decisions) return listener.onFailure('Couldn’t undo. Nothing has changed.');
+        listener.onSaved(decisions);
+        const [decision] = decisions;
+        const [card] = decision ? await readCards([decision.assetId]) : [];
+        if (card && decision) putOnTop(card, decision);
+        await recount();
+      }),
+
+    refresh: () =>
+      enqueue(async () => {
+        const current = await readCards(assetIdsOf(getState().cards));
+        setState(({ cards }) => ({ cards: inOrderOf(assetIdsOf(cards), current) }));
+        await recount();
+      }),
+
+    startNextRound: () => setState({ isRoundOver: false }),
+  };
+}

@@ -1,0 +1,127 @@
+import { intersection, once } from 'es-toolkit';
+
+import type { Reader } from '@/db/query';
+import { readListedPhotos } from '@/features/photos/api/photos.api';
+import { visibleOnHome } from '@/features/photos/api/visibility.sql';
+import { anniversariesOf } from '@/features/photos/engine/anniversaries';
+import { assetIdsOf, inOrderOf, isDated, type DatedPhoto } from '@/features/photos/engine/photo';
+import { readSettings } from '@/features/preferences/api/settings.api';
+import { resolveHemisphere } from '@/features/preferences/engine/hemisphere';
+import type { Day } from '@/lib/days';
+import { todayOn } from '@/lib/time';
+import type { Title } from '@/lib/words';
+import type { Uses } from '@/services/services';
+
+import { groupByYear, type YearGroup } from '../engine/onThisDay';
+import { readBestShots, readCensus } from './candidates.api';
+import {
+  discardCollection,
+  makeCollection,
+  readCollection,
+  type DailyCollection,
+} from './collection.api';
+import { redrawHero } from './hero.api';
+import { makeSuggestions, readSuggestions } from './suggestions.api';
+
+export interface Story {
+  title: Title;
+  reason: string;
+  photos: DatedPhoto[];
+}
+
+export interface Suggestion extends Story {
+  kind: string;
+  /** One, or two to set side by side. */
+  covers: DatedPhoto[];
+}
+
+/** A day's Home, without whatever has been marked, hidden or deleted since it was made. */
+export interface Edition {
+  date: Day;
+  hero: DatedPhoto[];
+  onThisDay: YearGroup[];
+  collection: Story | null;
+  suggestions: Suggestion[];
+}
+
+/**
+ * Makes whatever today still lacks, and resolves to the date. A foreground also draws a new hero;
+ * otherwise the hero changes only when it has to.
+ */
+export function prepareToday(
+  { db, clock, locale, random }: Uses<'db' | 'clock' | 'locale' | 'random'>,
+  { isForeground }: { isForeground: boolean },
+): Promise<Day> {
+  return db.write(async (tx) => {
+    const today = todayOn(clock);
+    const settings = await readSettings(tx);
+    const hemisphere = resolveHemisphere(settings.hemisphere, locale.region());
+    const occasion = { today, hemisphere, random };
+    const getCensus = once(() => readCensus(tx, today));
+    const basisOf = (isFinal: boolean): string =>
+      `${hemisphere} ${isFinal ? 'final' : 'provisional'}`;
+
+    const collectionBasis = basisOf(settings.firstIndex !== 'running');
+    let collection = await readVisibleCollection(tx, today);
+    const needsCollection = collection?.basis !== collectionBasis;
+    if (needsCollection) {
+      await discardCollection(tx, today);
+      await makeCollection(tx, await getCensus(), occasion, collectionBasis);
+      collection = await readVisibleCollection(tx, today);
+    }
+    if (!collection) return today;
+
+    const hasHero = intersection(collection.heroIds, assetIdsOf(collection.photos)).length > 0;
+    if (isForeground || !hasHero) await redrawHero(tx, collection, occasion);
+
+    // Suggestions lean on trips and place names, so they stay provisional for longer.
+    const basis = basisOf(settings.firstIndex === 'done');
+    if (needsCollection || (await readSuggestions(tx, today))?.basis !== basis) {
+      await makeSuggestions(tx, { census: await getCensus(), collection }, occasion, basis);
+    }
+    return today;
+  });
+}
+
+export async function readEdition(reader: Reader, date: Day): Promise<Edition> {
+  const collection = await readVisibleCollection(reader, date);
+  const sameDate = await readBestShots(reader, date, { filter: { days: anniversariesOf(date) } });
+  return {
+    date,
+    hero: collection ? inOrderOf(collection.heroIds, collection.photos) : [],
+    onThisDay: groupByYear(sameDate),
+    collection,
+    suggestions: await readVisibleSuggestions(reader, date),
+  };
+}
+
+async function readVisibleCollection(
+  reader: Reader,
+  date: Day,
+): Promise<(DailyCollection & Story) | null> {
+  const collection = await readCollection(reader, date);
+  if (!collection) return null;
+  const photos = await readVisible(reader, date, collection.assetIds);
+  return photos.length > 0 ? { ...collection, photos } : null;
+}
+
+async function readVisibleSuggestions(reader: Reader, date: Day): Promise<Suggestion[]> {
+  const stored = (await readSuggestions(reader, date))?.suggestions ?? [];
+  const visible = await readVisible(
+    reader,
+    date,
+    stored.flatMap(({ assetIds }) => assetIds),
+  );
+
+  return stored.flatMap(({ assetIds, coverIds, ...text }) => {
+    const photos = inOrderOf(assetIds, visible);
+    // Once most of a card is hidden, so is whatever its title names.
+    if (photos.length <= assetIds.length / 2) return [];
+    const covers = inOrderOf(coverIds, visible);
+    return { ...text, photos, covers: covers.length > 0 ? covers : photos.slice(0, 1) };
+  });
+}
+
+async function readVisible(reader: Reader, date: Day, assetIds: string[]): Promise<DatedPhoto[]> {
+  return (await readListedPhotos(reader, assetIds, visibleOnHome(date))).filter(isDated);
+}

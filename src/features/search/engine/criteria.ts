@@ -1,0 +1,51 @@
+import { capitalize, compact, range, uniq } from 'es-toolkit';
+
+import type { PhotoFilter } from '@/lib/photoFilter';
+import type { SearchChips } from '@/lib/routes';
+import { monthsOf, type Hemisphere } from '@/lib/seasons';
+
+import { keywordFilter, type Vocabulary } from './vocabulary';
+
+export const LONGEST_QUERY = 200;
+
+export interface Criteria extends SearchChips {
+  text: string;
+}
+
+export function isEmpty(criteria: Criteria): boolean {
+  return describeCriteria(criteria) === '';
+}
+
+/** Puts a reversed range right. */
+export function yearRange(one: number, other: number): NonNullable<SearchChips['years']> {
+  return { from: Math.min(one, other), to: Math.max(one, other) };
+}
+
+/** The value that each chip shows. */
+export function chipLabels(chips: SearchChips): Record<keyof SearchChips, string | undefined> {
+  const { place, season, years, orientation } = chips;
+  return {
+    place: place?.name,
+    season: season && capitalize(season),
+    years: years && uniq([years.from, years.to]).join('–'),
+    orientation: orientation && capitalize(orientation),
+  };
+}
+
+export function describeCriteria(criteria: Criteria): string {
+  return compact([criteria.text.trim(), ...Object.values(chipLabels(criteria))]).join(', ');
+}
+
+export function searchFilter(
+  { text, place, season, years, orientation }: Criteria,
+  vocabulary: Vocabulary,
+  hemisphere: Hemisphere,
+): PhotoFilter {
+  return {
+    ...keywordFilter(text, vocabulary),
+    placeIds: place?.placeIds,
+    months: season && monthsOf(season, hemisphere),
+    years: years && range(years.from, years.to + 1),
+    kinds: orientation && [orientation],
+  };
+}
