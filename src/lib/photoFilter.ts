@@ -32,3 +32,8 @@ export interface PhotoFilter {
   allOf?: PhotoFilter[];
   anyOf?: PhotoFilter[];
 }
+
+export function mentionsKind(filter: PhotoFilter, kind: PhotoKind): boolean {
+  const { kinds = [], allOf = [], anyOf = [] } = filter;
+  return kinds.includes(kind) || [...allOf, ...anyOf].some((part) => mentionsKind(part, kind));
+}

@@ -1,6 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  useNavigation,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { PhotoFilter } from './photoFilter';
 import type { Season } from './seasons';
@@ -22,14 +29,15 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
+  Welcome: undefined;
+  Denied: undefined;
+  Indexing: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Collection: {
     title: Title;
     reason: string;
     filter: PhotoFilter;
     coverId?: string;
-    /** 'search' also lists screenshots and hidden photos. */
-    surface: 'home' | 'search';
   };
   Detail: { assetId: string };
   Viewer: { assetIds: string[]; startId: string; isReview?: boolean };
@@ -47,3 +55,7 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   StackProps<'Tabs'>
 >;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

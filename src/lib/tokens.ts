@@ -76,7 +76,6 @@ export const fonts = {
 } as const;
 
 export const textStyles = {
-  display: { fontFamily: fonts.bold, fontSize: 34, letterSpacing: -0.7 },
   screenTitle: { fontFamily: fonts.bold, fontSize: 28, letterSpacing: -0.5 },
   title: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: -0.3 },
   heading: { fontFamily: fonts.bold, fontSize: 17, letterSpacing: -0.2 },
@@ -92,6 +91,7 @@ export const textStyles = {
   captionMedium: { fontFamily: fonts.medium, fontSize: 13 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13 },
   label: { fontFamily: fonts.medium, fontSize: 12 },
+  fine: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   tab: { fontFamily: fonts.medium, fontSize: 10 },
   capitals: {
     fontFamily: fonts.semibold,
@@ -107,3 +107,6 @@ export const radii = { xs: 4, sm: 8, md: 12, lg: 16, sheet: 20, xl: 24, pill: 99
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+
+/** Without the bottom inset. */
+export const TAB_BAR_HEIGHT = 49;

@@ -30,6 +30,11 @@ export function countOf(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** "7 of 1,200" */
+export function outOf(part: number, whole: number): string {
+  return `${formatNumber(part)} of ${formatNumber(whole)}`;
+}
+
 /** "Six", to open a sentence. Digits above twenty. */
 export function spelledOut(count: number): string {
   return NUMBER_WORDS[count] ?? formatNumber(count);

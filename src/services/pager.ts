@@ -3,7 +3,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 export interface PagerHandle {
-  slideTo(page: number): void;
   jumpTo(page: number): void;
 }
 
@@ -15,7 +14,7 @@ export interface PagerProps {
   /** Follows the finger on the UI thread: 1.5 is halfway from page 1 to page 2. */
   position?: SharedValue<number>;
   scrollEnabled?: boolean;
-  /** Called after a swipe, `slideTo` or `jumpTo`. */
+  /** Called after a swipe or `jumpTo`. */
   onPageChange(page: number): void;
   /** True from the start of a drag until the pages are at rest. */
   onMovingChange?(isMoving: boolean): void;

@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  kind: 'success' | 'failure' | 'note';
+  action?: { label: string; onPress(): void };
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(kind: Toast['kind'], message: string, action?: Toast['action']): void {
+  useToast.setState({ toast: { kind, message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}
