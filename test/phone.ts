@@ -1,14 +1,13 @@
 import { prepareDatabase, type Database } from '@/db/database';
-import { createIndexer } from '@/features/indexing/api/indexer.api';
+import { createIndexer, statusOf } from '@/features/indexing/api/indexer.api';
 import { writeSettings } from '@/features/preferences/api/settings.api';
-import type { Random } from '@/lib/random';
+import { seededRandom, type Random } from '@/lib/random';
 import { createLifecycle, type Lifecycle } from '@/services/lifecycle';
 
 import { FakeAppState, FakeClock, FakeLocale } from './fakes/fakeDevice';
 import { FakeGeocoder, type NamedPoint } from './fakes/fakeGeocoder';
 import { FakeLibrary, type FakeAsset } from './fakes/fakeLibrary';
 import { NodeSqlite } from './fakes/nodeSqlite';
-import { seededRandom } from './fakes/seededRandom';
 
 /** A phone without a screen: all that the code below the queries needs. */
 export interface Phone {
@@ -57,9 +56,8 @@ export async function newPhone(assets: FakeAsset[], options: PhoneOptions = {}):
 export async function rescan(phone: Phone): Promise<void> {
   const indexer = createIndexer(phone);
   await indexer.rescan();
-  for (const pass of Object.values(indexer.state.getState())) {
-    if (pass && 'error' in pass) throw pass.error;
-  }
+  const { failure } = statusOf(indexer.state.getState());
+  if (failure) throw failure.error;
 }
 
 export async function indexedPhone(assets: FakeAsset[], options?: PhoneOptions): Promise<Phone> {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { oneAtATime } from '@/lib/async';
@@ -11,12 +12,14 @@ import { namePlaces } from './placeNames.api';
 type Pass = 'list' | 'locate' | 'name';
 
 /** A pass is at work, at rest (null), or has failed and waits for the next rescan. */
-export type IndexerState = Record<Pass, Progress | { error: unknown } | null>;
+type IndexerState = Record<Pass, Progress | { error: unknown } | null>;
 
 export interface Indexer {
   state: StoreApi<IndexerState>;
   /** Resolves when every pass has run. Failures go to `state`. */
   rescan(): Promise<void>;
+  /** Goes on with place names alone. */
+  resumeNames(): Promise<void>;
   /** These photos get their location and name first. */
   hurry(assetIds: string[]): void;
   onChange(listener: () => void): () => void;
@@ -24,9 +27,21 @@ export interface Indexer {
   stop(): void;
 }
 
-export type IndexerServices = Uses<
-  'db' | 'library' | 'geocoder' | 'clock' | 'locale' | 'lifecycle'
->;
+type IndexerServices = Uses<'db' | 'library' | 'geocoder' | 'clock' | 'locale' | 'lifecycle'>;
+
+export interface IndexStatus {
+  /** That of the earliest pass at work. */
+  progress?: Progress;
+  failure?: { error: unknown };
+}
+
+export function statusOf(state: IndexerState): IndexStatus {
+  const passes = compact(Object.values(state));
+  return {
+    progress: passes.find((pass) => 'step' in pass),
+    failure: passes.find((pass) => 'error' in pass),
+  };
+}
 
 /** The passes run side by side, so a new photo never waits behind an hour of place names. */
 export function createIndexer(services: IndexerServices): Indexer {
@@ -75,6 +90,7 @@ export function createIndexer(services: IndexerServices): Indexer {
       await locate();
       await name();
     },
+    resumeNames: name,
     hurry(assetIds) {
       urgentIds = assetIds;
     },

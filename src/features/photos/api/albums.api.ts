@@ -9,11 +9,15 @@ import type { Uses } from '@/services/services';
 import { matches } from './filter.sql';
 import { refreshStanding } from './standing.api';
 
+export interface SizedAlbum extends LibraryAlbum {
+  size: number;
+}
+
 export function readAlbums(reader: Reader): Promise<LibraryAlbum[]> {
   return reader.all(sql`SELECT albumId, title FROM Album`);
 }
 
-export function readAlbumSizes(reader: Reader): Promise<(LibraryAlbum & { size: number })[]> {
+export function readAlbumSizes(reader: Reader): Promise<SizedAlbum[]> {
   return reader.all(sql`
     SELECT albumId, title, count(*) AS size FROM Album JOIN AlbumPhoto USING (albumId)
     GROUP BY albumId ORDER BY title COLLATE NOCASE`);

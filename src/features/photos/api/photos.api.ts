@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 
 import { readColumn, readNumber, type Reader } from '@/db/query';
@@ -5,12 +6,14 @@ import type { Random } from '@/lib/random';
 
 import { inOrderOf, type Photo } from '../engine/photo';
 import { matches } from './filter.sql';
+import { HIDDEN_NOW, visibleOn, type Surface } from './visibility.sql';
 
 const FLAGS = [
   'isFavorite',
   'isSystemFavorite',
   'isKept',
   'isMarked',
+  'isHidden',
   'isBestShot',
   'isSecondhand',
 ] as const;
@@ -37,7 +40,7 @@ export async function readPhotos(reader: Reader, query: PhotoQuery): Promise<Pho
       p.minuteOfDay, p.width, p.height, p.orientation, p.lat, p.lon, cell.placeId,
       nullif(Place.city, '') AS city, nullif(Place.country, '') AS country,
       p.shownCount, p.surfacedOn, p.isFavorite, p.isSystemFavorite, p.isKept, p.isMarked,
-      p.isBestShot,
+      p.isBestShot, ${HIDDEN_NOW} AS isHidden,
       EXISTS (
         SELECT 1 FROM AlbumPhoto JOIN Album USING (albumId) WHERE photoId = p.id AND isSecondhand
       ) AS isSecondhand
@@ -62,6 +65,23 @@ export async function readListedPhotos(
     where: sql`${matches({ assetIds })} AND ${condition}`,
   });
   return inOrderOf(assetIds, photos);
+}
+
+/** Like `readListedPhotos`, for a list so long that only the ids are worth reading. */
+export async function keepListedIds(
+  reader: Reader,
+  assetIds: string[],
+  condition: Sql,
+): Promise<string[]> {
+  const query = sql`SELECT assetId FROM PhotoIndex p WHERE ${matches({ assetIds })} AND ${condition}`;
+  return intersection(assetIds, await readColumn<string>(reader, query));
+}
+
+/** The shots of a photo's moment that may appear on a surface. Empty when it stands alone. */
+export function readBurst(reader: Reader, photo: Photo, surface: Surface): Promise<Photo[]> {
+  return readPhotos(reader, {
+    where: sql`p.burstId = ${photo.momentId} AND ${visibleOn(surface)}`,
+  });
 }
 
 export function countPhotos(reader: Reader, where: Sql): Promise<number> {

@@ -66,7 +66,9 @@ export function visibleOnHome(today: Day, filter: PhotoFilter = {}): Sql {
   return sql`${visibleOn('home', filter)} AND +p.day <= ${today}`;
 }
 
+export const IN_REACH = sql`NOT p.isOutOfReach`;
+
 /** The photos that wait in Review, which is the only place where a marked photo appears. */
-export const IN_REVIEW = sql`p.isMarked AND NOT p.isOutOfReach`;
+export const IN_REVIEW = sql`p.isMarked AND ${IN_REACH}`;
 
 export const HIDDEN_NOW = sql`p.visibility = ${HIDDEN}`;

@@ -31,6 +31,7 @@ export interface Photo extends Size {
   isSystemFavorite: boolean;
   isKept: boolean;
   isMarked: boolean;
+  isHidden: boolean;
   isBestShot: boolean;
   /** In a chat or download folder. */
   isSecondhand: boolean;

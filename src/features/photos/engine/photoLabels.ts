@@ -1,6 +1,6 @@
-import { ageLabel, fullDate } from '@/lib/dayLabels';
+import { ageLabel, fullDate, monthAndYear } from '@/lib/dayLabels';
 import type { Day } from '@/lib/days';
-import { dotted, type Title } from '@/lib/words';
+import { accentLast, dotted, type Title } from '@/lib/words';
 
 import type { Photo } from './photo';
 
@@ -14,6 +14,11 @@ export function placeTitle({ city, country }: Photo): Title | null {
   if (city && country && city !== country) return { lead: `${city},`, accent: country };
   const name = city ?? country;
   return name ? { lead: name, accent: '' } : null;
+}
+
+/** Its place, else its month. */
+export function photoTitle(photo: Photo): Title {
+  return placeTitle(photo) ?? accentLast(photo.day ? monthAndYear(photo.day) : 'Undated photo');
 }
 
 export function dateOf(photo: Photo): string {

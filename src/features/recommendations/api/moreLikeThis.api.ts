@@ -5,6 +5,7 @@ import { randomOrder } from '@/features/photos/api/photos.api';
 import type { DatedPhoto, Photo } from '@/features/photos/engine/photo';
 import { monthOf } from '@/lib/days';
 import type { PhotoFilter } from '@/lib/photoFilter';
+import { seededRandom } from '@/lib/random';
 import { seasonMonths } from '@/lib/seasons';
 import { todayOn } from '@/lib/time';
 import type { Uses } from '@/services/services';
@@ -20,9 +21,11 @@ const LARGEST_TELLING_ALBUM = 2000;
 
 /** Photos from other days that share a photo's place, album, season or hour. */
 export async function findMoreLikeThis(
-  { db, clock, random }: Uses<'db' | 'clock' | 'random'>,
+  { db, clock }: Uses<'db' | 'clock'>,
   photo: Photo,
 ): Promise<DatedPhoto[]> {
+  // Seeded by the photo, so that the strip stays put when it is read again.
+  const random = seededRandom(photo.id);
   const sample = (filter: PhotoFilter): Promise<DatedPhoto[]> =>
     readBestShots(db, todayOn(clock), {
       filter,

@@ -39,6 +39,8 @@ export interface Suggestion extends Story {
 export interface Edition {
   date: Day;
   hero: DatedPhoto[];
+  /** Changes with each new draw, and not when a photo leaves the hero. */
+  heroKey: string;
   onThisDay: YearGroup[];
   collection: Story | null;
   suggestions: Suggestion[];
@@ -89,6 +91,7 @@ export async function readEdition(reader: Reader, date: Day): Promise<Edition> {
   return {
     date,
     hero: collection ? inOrderOf(collection.heroIds, collection.photos) : [],
+    heroKey: collection?.heroIds.join() ?? '',
     onThisDay: groupByYear(sameDate),
     collection,
     suggestions: await readVisibleSuggestions(reader, date),

@@ -1,11 +1,11 @@
-import { compact, countBy, maxBy, range, uniq } from 'es-toolkit';
+import { compact, countBy, maxBy, uniq } from 'es-toolkit';
 
 import type { DatedPhoto } from '@/features/photos/engine/photo';
 import { shortPlace } from '@/features/photos/engine/photoLabels';
 import { yearOf, type Day } from '@/lib/days';
 import { splitWhere } from '@/lib/runs';
 
-import { merit } from './picking';
+import { bestOfEachPart } from './picking';
 
 const MOST_A_YEAR = 10;
 
@@ -25,18 +25,10 @@ export function groupByYear(photos: DatedPhoto[]): YearGroup[] {
       year: yearOf(first.day),
       days: uniq(items.map((photo) => photo.day)),
       place: commonestPlace(items),
-      photos: acrossTheDay(items),
+      photos: bestOfEachPart(items, MOST_A_YEAR),
       hasMore: items.length > MOST_A_YEAR,
     }))
     .reverse();
-}
-
-/** The best of each tenth of the day, so that a long day is told from morning to night. */
-function acrossTheDay(photos: DatedPhoto[]): DatedPhoto[] {
-  const startOf = (part: number): number => Math.floor((part * photos.length) / MOST_A_YEAR);
-  return compact(
-    range(MOST_A_YEAR).map((part) => maxBy(photos.slice(startOf(part), startOf(part + 1)), merit)),
-  );
 }
 
 function commonestPlace(photos: DatedPhoto[]): string | null {

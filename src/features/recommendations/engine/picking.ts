@@ -1,4 +1,4 @@
-import { maxBy, pull, sortBy } from 'es-toolkit';
+import { compact, maxBy, pull, range, sortBy } from 'es-toolkit';
 
 import type { DatedPhoto, Photo } from '@/features/photos/engine/photo';
 import { daysBetween, monthOf, yearOf } from '@/lib/days';
@@ -52,6 +52,14 @@ export function pickPhotos(
     }
   }
   return sortBy(picked, ['day', 'createdAt']);
+}
+
+/** Cuts the photos into equal parts and takes the best of each, so a few tell the whole. */
+export function bestOfEachPart(photos: DatedPhoto[], parts: number): DatedPhoto[] {
+  const startOf = (part: number): number => Math.floor((part * photos.length) / parts);
+  return compact(
+    range(parts).map((part) => maxBy(photos.slice(startOf(part), startOf(part + 1)), merit)),
+  );
 }
 
 function pointsToday(photo: DatedPhoto, occasion: Occasion): number {

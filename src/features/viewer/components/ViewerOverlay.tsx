@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DiscButton } from '@/components/ui/DiscButton';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { Scrim } from '@/components/ui/Scrim';
+import { Text } from '@/components/ui/Text';
+import { useRestorePhotos, useToggleFavorite } from '@/features/photos/api/decisions.queries';
+import { usePhoto } from '@/features/photos/api/photos.queries';
+import type { Photo } from '@/features/photos/engine/photo';
+import { dateOf, shortPlace } from '@/features/photos/engine/photoLabels';
+import { useSharePhoto } from '@/features/photos/hooks/useSharePhoto';
+import { useIsUnlocked, useProGate } from '@/features/pro/api/pro.queries';
+import { useStackNavigation } from '@/lib/routes';
+import { colors, spacing, TOUCH_TARGET } from '@/lib/tokens';
+import { dotted } from '@/lib/words';
+
+const DISC = { discStyle: { backgroundColor: colors.raised }, showsLabel: true };
+
+interface Props {
+  assetId: string;
+  /** "2 of 8", when there is more than one. */
+  counter: string | null;
+  isReview: boolean;
+  onClose(): void;
+}
+
+export function ViewerOverlay({ assetId, counter, isReview, onClose }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { data: photo } = usePhoto(assetId);
+  const { mutate: restore } = useRestorePhotos();
+  return (
+    <>
+      <FadeIn style={[styles.edge, { top: 0 }]}>
+        <Scrim edge="top" height={insets.top + 110} opacity={0.7} hold={0.6} />
+        <View style={[styles.top, { marginTop: insets.top + spacing.xs }]}>
+          <DiscButton icon="close" label="Close" discStyle={DISC.discStyle} onPress={onClose} />
+          <View style={styles.caption}>
+            <Text variant="bodyStrong" confined>
+              {photo && dateOf(photo)}
+            </Text>
+            <Text variant="fine" confined numberOfLines={1}>
+              {dotted(photo && shortPlace(photo), counter)}
+            </Text>
+          </View>
+        </View>
+      </FadeIn>
+      <FadeIn style={[styles.edge, { bottom: 0 }]}>
+        <Scrim edge="bottom" height={insets.bottom + 130} opacity={0.7} />
+        <View style={[styles.actions, { marginBottom: insets.bottom + spacing.md }]}>
+          {isReview ? (
+            <DiscButton
+              {...DISC}
+              icon="arrow-undo-outline"
+              label="Restore"
+              onPress={() => restore([assetId])}
+            />
+          ) : (
+            <PhotoActions assetId={assetId} photo={photo} />
+          )}
+        </View>
+      </FadeIn>
+    </>
+  );
+}
+
+function PhotoActions({ assetId, photo }: { assetId: string; photo?: Photo | null }): ReactNode {
+  const navigation = useStackNavigation();
+  const gate = useProGate();
+  const toggleFavorite = useToggleFavorite({ mayJoinWidget: useIsUnlocked() });
+  const { share, isSharing } = useSharePhoto();
+  const isFavorite = photo?.isFavorite ?? false;
+  return (
+    <>
+      <DiscButton
+        {...DISC}
+        icon={isFavorite ? 'heart' : 'heart-outline'}
+        iconColor={isFavorite ? colors.heart : undefined}
+        label="Favorite"
+        aria-selected={isFavorite}
+        onPress={() => photo && toggleFavorite(photo)}
+      />
+      <DiscButton
+        {...DISC}
+        icon="image-outline"
+        label="Make Card"
+        onPress={() => gate(() => navigation.navigate('CardEditor', { assetId }))}
+      />
+      <DiscButton
+        {...DISC}
+        icon="share-outline"
+        label="Share"
+        disabled={isSharing}
+        onPress={() => share(assetId)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', left: 0, right: 0 },
+  top: { marginHorizontal: spacing.lg, flexDirection: 'row', alignItems: 'center' },
+  caption: { flex: 1, marginRight: TOUCH_TARGET, alignItems: 'center' },
+  actions: { flexDirection: 'row', justifyContent: 'center', gap: 46 },
+});
