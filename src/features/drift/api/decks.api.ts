@@ -19,7 +19,13 @@ const CANDIDATES = 4 * HAND_SIZE;
 /** Thirty whole days, whatever the hour of the skip. */
 const SKIP_REST = 31 * DAY;
 
-export interface DealRequest {
+export interface DeckSources {
+  trips: Trip[];
+  years: number[];
+  albums: LibraryAlbum[];
+}
+
+interface DealRequest {
   deck: Deck;
   /** Cards that are out already, in the order in which they were dealt. */
   dealt: Photo[];
@@ -63,9 +69,7 @@ export async function readProgress(reader: Reader, deck: Deck, today: Day): Prom
 }
 
 /** The trips, years and albums that have something for Drift. */
-export async function readDeckSources(
-  reader: Reader,
-): Promise<{ trips: Trip[]; years: number[]; albums: LibraryAlbum[] }> {
+export async function readDeckSources(reader: Reader): Promise<DeckSources> {
   // A trip to a hidden place has no located photo left, and its name must not come up.
   const openTrips = await readColumn<Day>(
     reader,

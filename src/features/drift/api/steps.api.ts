@@ -31,6 +31,11 @@ export interface DayTally {
   undoable: number;
 }
 
+export interface Round {
+  decisions: Decision[];
+  photos: Photo[];
+}
+
 /** What a photo had before an action, as DriftAction.before stores it. */
 interface Before {
   wasFavorite: number;
@@ -113,10 +118,7 @@ export async function readTally(reader: Reader, day: Day): Promise<DayTally> {
 }
 
 /** The decisions of the day's last twenty steps, and those of their photos that may be shown. */
-export async function readRound(
-  reader: Reader,
-  day: Day,
-): Promise<{ decisions: Decision[]; photos: Photo[] }> {
+export async function readRound(reader: Reader, day: Day): Promise<Round> {
   const decisions = await reader.all<Decision>(sql`
     SELECT assetId, action FROM DriftAction WHERE day = ${day} AND step IN (
       SELECT DISTINCT step FROM DriftAction WHERE day = ${day} ORDER BY step DESC LIMIT ${ROUND_SIZE})`);

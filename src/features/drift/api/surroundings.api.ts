@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 import type { Reader } from '@/db/query';
-import { readPhotos } from '@/features/photos/api/photos.api';
+import { readBurst, readPhotos } from '@/features/photos/api/photos.api';
 import { visibleOn } from '@/features/photos/api/visibility.sql';
 import type { Photo } from '@/features/photos/engine/photo';
 import { sortBy } from 'es-toolkit';
@@ -16,9 +16,7 @@ export interface Surroundings {
 }
 
 export async function readSurroundings(reader: Reader, photo: Photo): Promise<Surroundings> {
-  const moment = await readPhotos(reader, {
-    where: sql`p.burstId = ${photo.momentId} AND ${visibleOn('drift')}`,
-  });
+  const moment = await readBurst(reader, photo, 'drift');
   const nearest = await readPhotos(reader, {
     where: sql`p.day = ${photo.day} AND p.id != ${photo.id} AND ${visibleOn('drift')}`,
     orderBy: sql`abs(p.createdAt - ${photo.createdAt})`,

@@ -1,4 +1,12 @@
-export type Action = 'keep' | 'skip' | 'favorite' | 'markDelete';
+export const ACTIONS = ['keep', 'favorite', 'skip', 'markDelete'] as const;
+export type Action = (typeof ACTIONS)[number];
+
+export const ACTION_LABELS: Record<Action, string> = {
+  keep: 'Keep',
+  favorite: 'Favorite',
+  skip: 'Skip',
+  markDelete: 'To Review',
+};
 
 export interface Decision {
   assetId: string;

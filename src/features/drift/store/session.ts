@@ -10,10 +10,11 @@ import type { Uses } from '@/services/services';
 
 import { dealCards } from '../api/decks.api';
 import { readTally, recordStep, SUITS_ANY_DECK, undoStep, type DayTally } from '../api/steps.api';
-import { ROUND_SIZE, type Decision } from '../engine/actions';
+import { ROUND_SIZE, type Action, type Decision } from '../engine/actions';
 import type { Deck } from '../engine/decks';
 
 const REFILL_BELOW = 8;
+const CARDS_IN_FLIGHT = 3;
 
 interface Step {
   card: Photo;
@@ -24,11 +25,15 @@ export interface SessionState {
   deck: Deck;
   /** The top card first. */
   cards: Photo[];
-  status: 'dealing' | 'dealt' | 'exhausted' | 'failed';
+  isExhausted: boolean;
+  /** Why the last deal failed. */
+  error: unknown;
   saved: DayTally;
   /** Steps that have left the screen and are still being written. */
   unsaved: Step[];
   isRoundOver: boolean;
+  /** The last few cards to leave, kept so that they can finish flying out. */
+  departed: { card: Photo; action: Action }[];
   /** The card that has come back, and the way in which it had left. */
   returned: Decision | null;
   replaySkipsUntil: number;
@@ -70,10 +75,12 @@ export function createSession(
   const store = createStore<SessionState>(() => ({
     deck: firstDeck,
     cards: [],
-    status: 'dealing',
+    isExhausted: false,
+    error: null,
     saved: { sorted: 0, steps: 0, undoable: 0 },
     unsaved: [],
     isRoundOver: false,
+    departed: [],
     returned: null,
     replaySkipsUntil: 0,
   }));
@@ -89,7 +96,7 @@ export function createSession(
         await job();
         await topUp();
       })
-      .catch(() => setState({ status: 'failed' }));
+      .catch((error: unknown) => setState({ error }));
   }
 
   async function topUp(): Promise<void> {
@@ -100,7 +107,8 @@ export function createSession(
     if (getState().deck !== deck) return;
     setState((state) => ({
       cards: [...state.cards, ...hand],
-      status: hand.length + dealt.length === 0 ? 'exhausted' : 'dealt',
+      isExhausted: hand.length + dealt.length === 0,
+      error: null,
     }));
   }
 
@@ -109,9 +117,10 @@ export function createSession(
   }
 
   function putOnTop(card: Photo, returned: Decision): void {
-    setState(({ cards }) => ({
+    setState(({ cards, departed }) => ({
+      departed: departed.filter((gone) => gone.card.id !== card.id),
       cards: uniqBy([card, ...cards], (photo) => photo.momentId),
-      status: 'dealt',
+      isExhausted: false,
       isRoundOver: false,
       returned,
     }));
@@ -122,12 +131,20 @@ export function createSession(
 
     openDeck(deck, options) {
       const replaySkipsUntil = options?.withSkipped ? clock.now() : 0;
-      setState({ deck, cards: [], status: 'dealing', isRoundOver: false, replaySkipsUntil });
+      setState({
+        deck,
+        cards: [],
+        departed: [],
+        returned: null,
+        isExhausted: false,
+        isRoundOver: false,
+        replaySkipsUntil,
+      });
       return enqueue(recount);
     },
 
     async decide(decisions) {
-      const { cards, saved, unsaved, isRoundOver } = getState();
+      const { cards, saved, unsaved, departed, isRoundOver } = getState();
       const [card] = cards;
       const [decision] = decisions;
       if (!card || card.assetId !== decision?.assetId || isRoundOver) return;
@@ -137,6 +154,7 @@ export function createSession(
         cards: cards.slice(1),
         unsaved: [...unsaved, step],
         isRoundOver: (saved.steps + unsaved.length + 1) % ROUND_SIZE === 0,
+        departed: [{ card, action: decision.action }, ...departed].slice(0, CARDS_IN_FLIGHT),
         returned: null,
       });
       await enqueue(async () => {

@@ -1,9 +1,7 @@
 import sql from 'sql-template-tag';
 
 import { readColumn, readNumber, type Reader } from '@/db/query';
-import { updateMarks } from '@/features/photos/api/marks.api';
 import { IN_REVIEW } from '@/features/photos/api/visibility.sql';
-import type { Uses } from '@/services/services';
 
 export const PENDING_ITEMS = sql`
   ReviewItem item CROSS JOIN PhotoIndex p USING (assetId) WHERE state = 'pending' AND ${IN_REVIEW}`;
@@ -15,8 +13,4 @@ export function countPending(reader: Reader): Promise<number> {
 /** The latest mark first. */
 export function readPendingIds(reader: Reader): Promise<string[]> {
   return readColumn(reader, sql`SELECT assetId FROM ${PENDING_ITEMS} ORDER BY markedAt DESC`);
-}
-
-export function restorePhotos({ db }: Uses<'db'>, assetIds: string[]): Promise<void> {
-  return db.write((tx) => updateMarks(tx, assetIds, { state: 'restored' }));
 }

@@ -12,15 +12,6 @@ export interface Criteria extends SearchChips {
   text: string;
 }
 
-export function isEmpty(criteria: Criteria): boolean {
-  return describeCriteria(criteria) === '';
-}
-
-/** Puts a reversed range right. */
-export function yearRange(one: number, other: number): NonNullable<SearchChips['years']> {
-  return { from: Math.min(one, other), to: Math.max(one, other) };
-}
-
 /** The value that each chip shows. */
 export function chipLabels(chips: SearchChips): Record<keyof SearchChips, string | undefined> {
   const { place, season, years, orientation } = chips;

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { PHOTO_TOPICS } from '@/features/photos/api/photos.queries';
+import type { Hemisphere } from '@/lib/seasons';
+import { useServices } from '@/services/context';
+
+import type { Vocabulary } from '../engine/vocabulary';
+import { readShelves, readVocabulary, type Shelves } from './search.api';
+
+export function useVocabulary(hemisphere: Hemisphere): UseQueryResult<Vocabulary> {
+  const { db } = useServices();
+  return useQuery({
+    queryKey: ['vocabulary', hemisphere],
+    queryFn: () => readVocabulary(db, hemisphere),
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+    meta: { reads: ['photos'] },
+  });
+}
+
+export function useShelves(): UseQueryResult<Shelves> {
+  const { db } = useServices();
+  return useQuery({
+    queryKey: ['shelves'],
+    queryFn: () => readShelves(db),
+    subscribed: useIsFocused(),
+    meta: { reads: PHOTO_TOPICS },
+  });
+}
