@@ -15,7 +15,6 @@ export function Pager({ ref, position, onPageChange, onMovingChange, ...viewProp
   const page = useRef(viewProps.initialPage);
 
   useImperativeHandle(ref, () => ({
-    slideTo: (target) => view.current?.setPage(target),
     jumpTo: (target) => view.current?.setPageWithoutAnimation(target),
   }));
 

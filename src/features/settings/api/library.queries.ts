@@ -1,0 +1,68 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { showToast } from '@/components/ui/toast';
+import { useIndexer } from '@/features/indexing/api/indexing.queries';
+import { forgetFailures } from '@/features/indexing/api/passes.api';
+import {
+  readAlbumSizes,
+  setAlbumExcluded,
+  type SizedAlbum,
+} from '@/features/photos/api/albums.api';
+import { readHiddenItems, type HiddenItem } from '@/features/photos/api/hidden.api';
+import { readYears } from '@/features/photos/api/photos.api';
+import { IN_REACH } from '@/features/photos/api/visibility.sql';
+import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
+import { useServices } from '@/services/context';
+import { statusOf } from '@/features/indexing/api/indexer.api';
+
+export function useReindex(): ExclusiveAction<void> {
+  const services = useServices();
+  const indexer = useIndexer();
+  return useExclusiveAction(
+    async () => {
+      await forgetFailures(services);
+      await indexer.rescan();
+      const { failure } = statusOf(indexer.state.getState());
+      if (failure) throw failure.error;
+      showToast('success', 'Your library is up to date.');
+    },
+    { writes: ['photos'], failure: 'Couldn’t finish re-indexing.' },
+  );
+}
+
+export function useAlbums(): UseQueryResult<SizedAlbum[]> {
+  const { db } = useServices();
+  return useQuery({
+    queryKey: ['albumSizes'],
+    queryFn: () => readAlbumSizes(db),
+    meta: { reads: ['photos'] },
+  });
+}
+
+export function useExcludeAlbum(): (choice: { albumId: string; isExcluded: boolean }) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (choice: { albumId: string; isExcluded: boolean }) =>
+      setAlbumExcluded(services, choice.albumId, choice.isExcluded),
+    meta: { writes: ['settings', 'photos'], failure: 'Couldn’t change that album.' },
+  }).mutate;
+}
+
+export function useHiddenItems(): UseQueryResult<HiddenItem[]> {
+  const { db } = useServices();
+  return useQuery({
+    queryKey: ['hidden'],
+    queryFn: () => readHiddenItems(db),
+    meta: { reads: ['photos'] },
+  });
+}
+
+export function useLibraryYears(): number[] {
+  const { db } = useServices();
+  const { data = [] } = useQuery({
+    queryKey: ['years'],
+    queryFn: () => readYears(db, IN_REACH),
+    meta: { reads: ['photos'] },
+  });
+  return data;
+}
