@@ -1,10 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
+import { FakeAppState } from '@test/fakes/fakeDevice';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 
 import type { AppStatus } from '@/services/device';
 import type { Services } from '@/services/services';
-import { FakeAppState } from '@test/fakes/fakeDevice';
 
 import { PhoneRoot } from './PhoneRoot';
 

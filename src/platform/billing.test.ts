@@ -1,11 +1,11 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
+import { FakeAppState } from '@test/fakes/fakeDevice';
 import { Platform } from 'react-native';
 
 import { createSignal } from '@/lib/signal';
-import { FakeAppState } from '@test/fakes/fakeDevice';
 
-import type { OwnedProduct, StoreBilling } from '../../modules/store-billing';
 import { createBilling } from './billing';
+import type { OwnedProduct, StoreBilling } from '../../modules/store-billing';
 
 const QUARTERLY = { productId: 'app.tideline.photos.pro.quarterly', expiresAt: 9000 };
 const LIFETIME = { productId: 'app.tideline.photos.pro.lifetime' };
