@@ -14,5 +14,5 @@ module.exports = {
   ios: app.ios,
   android: { package: app.android.package },
   platforms: [...app.platforms, 'web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: path.resolve(__dirname, '..', app.icon) },
 };

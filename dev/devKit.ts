@@ -1,10 +1,9 @@
-import { FakeAppState } from '@test/fakes/fakeDevice';
-import sql, { raw } from 'sql-template-tag';
-
 import type { Database } from '@/db/database';
 import { readColumn } from '@/db/query';
 import type { Clock } from '@/services/device';
 import type { LibraryAccess } from '@/services/photoLibrary';
+import { FakeAppState } from '@test/fakes/fakeDevice';
+import sql, { raw } from 'sql-template-tag';
 
 import { FakeBilling } from './fakeBilling';
 

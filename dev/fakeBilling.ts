@@ -1,9 +1,8 @@
-import { delay } from 'es-toolkit';
-
 import { createSignal } from '@/lib/signal';
 import { DAY } from '@/lib/time';
 import type { Billing, Ownership, Plan, Product, PurchaseResult } from '@/services/billing';
 import type { Clock } from '@/services/device';
+import { delay } from 'es-toolkit';
 
 const QUARTER = 91 * DAY;
 

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -26,13 +26,14 @@ export function App({ services }: { services: Services }): ReactNode {
 }
 
 function RunningApp({ services }: { services: Services }): ReactNode {
-  const [app, setApp] = useState<StartedApp>();
-  const { showBoundary } = useErrorBoundary();
+  const [app, setApp] = useState<StartedApp | { error: unknown } | null>(null);
   useEffect(() => {
-    startApp(services).then(setApp, showBoundary);
-  }, [services, showBoundary]);
+    if (!app) startApp(services).then(setApp, (error: unknown) => setApp({ error }));
+  }, [app, services]);
 
   if (!app) return null;
+  if ('error' in app)
+    return <CrashScreen error={app.error} resetErrorBoundary={() => setApp(null)} />;
   return (
     <RuntimeContext value={app.runtime}>
       <QueryClientProvider client={app.client}>

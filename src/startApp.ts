@@ -2,12 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { loadAsync } from 'expo-font';
 
-import { showToast } from './components/ui/toast';
+import { showFailure } from './components/ui/toast';
 import { accessQuery } from './features/indexing/api/indexing.queries';
 import { settingsQuery } from './features/preferences/api/settings.queries';
 import { prepareToday } from './features/recommendations/api/today.api';
 import { inTime } from './lib/async';
-import { adviceFor } from './lib/errors';
 import { FONT_FILES } from './lib/fontFiles';
 import { createQueryClient } from './lib/queries';
 import { createLifecycle } from './services/lifecycle';
@@ -20,9 +19,7 @@ export interface StartedApp {
 
 /** All that happens behind the splash. It waits for no scan and no store. */
 export async function startApp(services: Services): Promise<StartedApp> {
-  const client = createQueryClient((message, error) =>
-    showToast('failure', `${message} ${adviceFor(error)}`),
-  );
+  const client = createQueryClient(showFailure);
   const [db] = await inTime(
     Promise.all([
       services.openDatabase(),

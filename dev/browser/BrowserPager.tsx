@@ -1,3 +1,4 @@
+import type { PagerProps } from '@/services/pager';
 import { clamp } from 'es-toolkit';
 import { useImperativeHandle, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +11,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-
-import type { PagerProps } from '@/services/pager';
 
 const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 /** A release counts as if the finger had gone on for this many seconds. */

@@ -1,3 +1,5 @@
+import { App } from '@/App';
+import { colors, radii, spacing } from '@/lib/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -6,13 +8,10 @@ import {
   type Rect,
 } from 'react-native-safe-area-context';
 
-import { App } from '@/App';
-import { colors, radii, spacing } from '@/lib/tokens';
-
-import { DevDrawer } from '../panel/DevDrawer';
-import { DevPanel } from '../panel/DevPanel';
 import { browserControls, browserServices } from './browserServices';
 import { PromptView } from './PromptView';
+import { DevDrawer } from '../panel/DevDrawer';
+import { DevPanel } from '../panel/DevPanel';
 
 const NARROWEST_DESK = 720;
 const SHORTEST_NOTCHED_PHONE = 740;
@@ -21,6 +20,13 @@ const UNNOTCHED = { top: 20, bottom: 0, left: 0, right: 0 };
 
 // A browser would drag the image away in place of swiping it.
 document.addEventListener('dragstart', (event) => event.preventDefault());
+
+// A phone keeps a covered screen laid out. Here it would collapse, and its lists lose their place.
+const coveredScreens = new CSSStyleSheet();
+coveredScreens.replaceSync(
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }',
+);
+document.adoptedStyleSheets.push(coveredScreens);
 
 /** The app at a phone's size, with the dev panel beside it or, in a narrow window, under it. */
 export default function BrowserRoot(): ReactNode {

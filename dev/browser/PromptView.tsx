@@ -1,7 +1,6 @@
+import { colors, palettes, radii, shade, spacing } from '@/lib/tokens';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-
-import { colors, palettes, radii, shade, spacing } from '@/lib/tokens';
 
 import { usePrompt } from './prompts';
 

@@ -1,12 +1,11 @@
-import { FakeLibrary } from '@test/fakes/fakeLibrary';
-
 import { assetIdsOf } from '@/features/photos/engine/photo';
 import type { Day } from '@/lib/days';
 import { countOf } from '@/lib/words';
 import type { LibraryAccess } from '@/services/photoLibrary';
+import { FakeLibrary } from '@test/fakes/fakeLibrary';
 
-import { sampleAssets } from '../samples/sampleLibrary';
 import { ask } from './prompts';
+import { sampleAssets } from '../samples/sampleLibrary';
 
 type Level = LibraryAccess['level'];
 

@@ -1,3 +1,8 @@
+import { todayOn } from '@/lib/time';
+import { clock } from '@/platform/clock';
+import { createDatabaseOpener } from '@/platform/database';
+import { locale } from '@/platform/locale';
+import type { Services } from '@/services/services';
 import { FakeLinks } from '@test/fakes/fakeDevice';
 import { FakeGeocoder } from '@test/fakes/fakeGeocoder';
 import { FakeWidgetStore } from '@test/fakes/fakeWidgetStore';
@@ -5,17 +10,11 @@ import { delay } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { domToJpeg } from 'modern-screenshot';
 
-import { todayOn } from '@/lib/time';
-import { clock } from '@/platform/clock';
-import { createDatabaseOpener } from '@/platform/database';
-import { locale } from '@/platform/locale';
-import type { Services } from '@/services/services';
-
 import { createDevKit, DEV_DATABASE_NAME, emptyDatabase, type DevControls } from '../devKit';
-import { samplePlaces } from '../samples/sampleLibrary';
 import { createBrowserLibrary } from './browserLibrary';
 import { BrowserPager } from './BrowserPager';
 import { ask } from './prompts';
+import { samplePlaces } from '../samples/sampleLibrary';
 
 // The stand-in geocoder has no rate limit to sleep for.
 const kit = createDevKit(localStorage, { ...clock, sleep: () => delay(0) });

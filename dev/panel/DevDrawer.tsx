@@ -1,7 +1,6 @@
+import { colors } from '@/lib/tokens';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-
-import { colors } from '@/lib/tokens';
 
 import type { DevControls } from '../devKit';
 import { DevPanel } from './DevPanel';

@@ -1,9 +1,8 @@
+import { SECOND } from '@/lib/time';
+import { colors, palettes, radii, spacing } from '@/lib/tokens';
 import dayjs from 'dayjs';
 import { useEffect, useReducer, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
-
-import { SECOND } from '@/lib/time';
-import { colors, palettes, radii, spacing } from '@/lib/tokens';
 
 import type { DevControls } from '../devKit';
 import { panelRows } from './panelRows';

@@ -1,15 +1,14 @@
-import { reloadAppAsync } from 'expo';
-import { deleteItemAsync } from 'expo-secure-store';
-import { Storage } from 'expo-sqlite/kv-store';
-import type { ReactNode } from 'react';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { View } from 'react-native';
-
 import { ENTITLEMENT_KEY } from '@/features/pro/api/entitlement.api';
 import { PhoneRoot } from '@/platform/PhoneRoot';
 import { createPhoneServices } from '@/platform/phoneServices';
 import type { LibraryAccess } from '@/services/photoLibrary';
 import type { Services } from '@/services/services';
+import { reloadAppAsync } from 'expo';
+import { deleteItemAsync } from 'expo-secure-store';
+import { Storage } from 'expo-sqlite/kv-store';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { createDevKit, DEV_DATABASE_NAME, emptyDatabase, type DevControls } from '../devKit';
 import { DevDrawer } from '../panel/DevDrawer';

@@ -1,10 +1,10 @@
 // The photo library of the browser preview. The pictures are computer-made, and the life that
 // they show is invented.
-import { Asset } from 'expo-asset';
 
 import { sameDateIn, yearOf, type Day } from '@/lib/days';
 import type { NamedPoint } from '@test/fakes/fakeGeocoder';
 import type { FakeAsset } from '@test/fakes/fakeLibrary';
+import { Asset } from 'expo-asset';
 
 import samples from './samples.json';
 

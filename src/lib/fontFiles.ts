@@ -1,4 +1,5 @@
 // One import a weight: a package's root would bundle every weight that it has.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { BebasNeue_400Regular } from '@expo-google-fonts/bebas-neue/400Regular';
 import { DMMono_400Regular } from '@expo-google-fonts/dm-mono/400Regular';
 import { DMMono_500Medium } from '@expo-google-fonts/dm-mono/500Medium';
@@ -11,7 +12,6 @@ import { InstrumentSerif_400Regular } from '@expo-google-fonts/instrument-serif/
 import { InstrumentSerif_400Regular_Italic } from '@expo-google-fonts/instrument-serif/400Regular_Italic';
 import { PlayfairDisplay_400Regular_Italic } from '@expo-google-fonts/playfair-display/400Regular_Italic';
 import { PlayfairDisplay_500Medium } from '@expo-google-fonts/playfair-display/500Medium';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { FontSource } from 'expo-font';
 
 import type { fonts } from './tokens';

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 
 import type { Services } from '@/services/services';
 
-import { storeBilling } from '../../modules/store-billing';
 import { appState } from './appState';
 import { createBilling } from './billing';
 import { clock } from './clock';
@@ -18,6 +17,7 @@ import { iosLibrary } from './photoLibrary/iosLibrary';
 import { createPhotoLibrary } from './photoLibrary/photoLibrary';
 import { secureStorage } from './secureStorage';
 import { widgetStore } from './widgetStore';
+import { storeBilling } from '../../modules/store-billing';
 
 export function createPhoneServices({ databaseName }: { databaseName: string }): Services {
   return {

@@ -4,10 +4,10 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { noop } from 'es-toolkit';
 import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { noop } from 'es-toolkit';
 
 import { palettes, radii, spacing, TOUCH_TARGET } from '@/lib/tokens';
 

@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import {
   getPermissionsAsync,
   type PermissionResponse,
@@ -20,5 +21,8 @@ function accessOf(permission: PermissionResponse): LibraryAccess {
     return { level: permission.accessPrivileges === 'limited' ? 'limited' : 'full', canAsk };
   }
   // Android also says "undetermined" when it has refused only some of the permissions asked for.
-  return { level: permission.status === 'undetermined' && canAsk ? 'unasked' : 'denied', canAsk };
+  return {
+    level: permission.status === PermissionStatus.UNDETERMINED && canAsk ? 'unasked' : 'denied',
+    canAsk,
+  };
 }

@@ -1,8 +1,8 @@
 import { PermissionsAndroid } from 'react-native';
 
-import { systemTrash } from '../../../modules/system-trash';
 import { listAlbumAssetIds, listAlbums } from './albums';
 import type { SystemLibrary } from './systemLibrary';
+import { systemTrash } from '../../../modules/system-trash';
 
 /** Android has no flag for a screenshot, so the name of its file or folder has to tell. */
 const SCREENSHOT_NAME = /screenshot/i;

@@ -1,13 +1,14 @@
+import type { View } from 'react-native';
+
 import { showToast } from '@/components/ui/toast';
 import { useOpenSystemSettings } from '@/features/indexing/api/indexing.queries';
 import { inTime } from '@/lib/async';
 import { haptics } from '@/lib/haptics';
 import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
 import { useServices } from '@/services/context';
-import type { View } from 'react-native';
 
-import { CARD_WIDTH, type CardDraft } from '../engine/card';
 import { storeCard } from './cards.api';
+import { CARD_WIDTH, type CardDraft } from '../engine/card';
 
 export interface CardOrder {
   destination: 'library' | 'shareSheet';

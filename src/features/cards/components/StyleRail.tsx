@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { haptics } from '@/lib/haptics';
 import { colors, radii, spacing } from '@/lib/tokens';
 
-import { CARD_STYLE_NAMES, type CardContent, type CardStyleName } from '../engine/card';
 import { CardView } from './CardView';
 import { CARD_STYLES } from './styles';
+import { CARD_STYLE_NAMES, type CardContent, type CardStyleName } from '../engine/card';
 
 const SWATCH_ROOM = { width: 50, height: 50 };
 

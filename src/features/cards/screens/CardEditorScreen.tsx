@@ -1,12 +1,12 @@
 import { union } from 'es-toolkit';
-import { useDeferredValue, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -66,20 +66,9 @@ function Editor({ photo }: { photo: Photo }): ReactNode {
     setDraft({ ...draft, ...changes });
   }
 
-  function exportButton(
-    destination: CardOrder['destination'],
-  ): Pick<ComponentProps<typeof Button>, 'disabled' | 'busy' | 'onPress' | 'style'> {
-    return {
-      disabled: !isDrawn,
-      busy: exporting.input?.destination === destination,
-      onPress: () =>
-        gate(
-          () =>
-            card.current &&
-            exporting.run({ destination, draft, view: card.current, height: layout.height }),
-        ),
-      style: styles.button,
-    };
+  function exportTo(destination: CardOrder['destination']): void {
+    const view = card.current;
+    if (view) gate(() => exporting.run({ destination, draft, view, height: layout.height }));
   }
 
   return (
@@ -132,9 +121,19 @@ function Editor({ photo }: { photo: Photo }): ReactNode {
             kind="secondary"
             icon="download-outline"
             label="Save to Library"
-            {...exportButton('library')}
+            disabled={!isDrawn}
+            busy={exporting.input?.destination === 'library'}
+            onPress={() => exportTo('library')}
+            style={styles.button}
           />
-          <Button icon="share-outline" label="Share" {...exportButton('shareSheet')} />
+          <Button
+            icon="share-outline"
+            label="Share"
+            disabled={!isDrawn}
+            busy={exporting.input?.destination === 'shareSheet'}
+            onPress={() => exportTo('shareSheet')}
+            style={styles.button}
+          />
         </View>
       </View>
       <DiscardGuard isArmed={content.caption !== '' && draft.caption !== exportedCaption} />

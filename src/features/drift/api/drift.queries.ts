@@ -6,10 +6,10 @@ import { VISIBILITY_TOPICS, type Topic } from '@/lib/queries';
 import { todayOn } from '@/lib/time';
 import { useServices } from '@/services/context';
 
-import type { Deck } from '../engine/decks';
 import { readDeckSources, readProgress, type DeckProgress, type DeckSources } from './decks.api';
 import { readRound, type Round } from './steps.api';
 import { readSurroundings, type Surroundings } from './surroundings.api';
+import type { Deck } from '../engine/decks';
 
 const SORTING_TOPICS: Topic[] = [...VISIBILITY_TOPICS, 'drift'];
 

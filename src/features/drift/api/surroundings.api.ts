@@ -1,10 +1,10 @@
+import { sortBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 
 import type { Reader } from '@/db/query';
 import { readBurst, readPhotos } from '@/features/photos/api/photos.api';
 import { visibleOn } from '@/features/photos/api/visibility.sql';
 import type { Photo } from '@/features/photos/engine/photo';
-import { sortBy } from 'es-toolkit';
 
 const STRIP_LENGTH = 7;
 

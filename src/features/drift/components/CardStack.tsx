@@ -9,10 +9,10 @@ import { fitWithin } from '@/lib/geometry';
 import { useStackNavigation } from '@/lib/routes';
 import { spacing } from '@/lib/tokens';
 
+import { PEEK, SwipeCard } from './SwipeCard';
 import { ACTION_LABELS, ACTIONS, type Action, type Decision } from '../engine/actions';
 import type { SwipeAction } from '../engine/swipe';
 import type { SessionState } from '../store/session';
-import { PEEK, SwipeCard } from './SwipeCard';
 
 const CARDS_LOADED = 3;
 

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -8,10 +9,9 @@ import { spanLabel } from '@/lib/dayLabels';
 import { spanOfYear, yearOf } from '@/lib/days';
 import { spacing } from '@/lib/tokens';
 
+import { DeckOption } from './DeckOption';
 import { useDeckSources } from '../api/drift.queries';
 import { STANDARD_DECK_NAMES, type Deck } from '../engine/decks';
-import { DeckOption } from './DeckOption';
-import { isEqual } from 'es-toolkit';
 
 interface Props {
   chosen: Deck;

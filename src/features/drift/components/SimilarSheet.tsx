@@ -1,4 +1,4 @@
-import { sortBy, xor } from 'es-toolkit';
+import { chunk, sortBy, xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { HeartBadge } from '@/features/photos/components/HeartBadge';
 import { Thumbnail } from '@/features/photos/components/Thumbnail';
-import { assetIdsOf, type Photo } from '@/features/photos/engine/photo';
+import { assetIdsOf, isLoved, type Photo } from '@/features/photos/engine/photo';
 import { aspectOf } from '@/lib/geometry';
 import { haptics } from '@/lib/haptics';
 import { SECOND } from '@/lib/time';
@@ -28,18 +28,15 @@ interface Props {
 
 export function SimilarSheet({ card, shots, onDecide, onClose }: Props): ReactNode {
   const [keptIds, setKeptIds] = useState(() =>
-    assetIdsOf(
-      shots.filter(
-        (shot) => shot.id === card.id || shot.isFavorite || shot.isSystemFavorite || shot.isKept,
-      ),
-    ),
+    assetIdsOf(shots.filter((shot) => shot.id === card.id || isLoved(shot) || shot.isKept)),
   );
+  const cardFirst = sortBy(shots, [(shot) => shot.id !== card.id]);
   const marked = shots.length - keptIds.length;
   const times = shots.map((shot) => shot.createdAt);
-  const seconds = Math.max(1, Math.round((Math.max(...times) - Math.min(...times)) / SECOND));
+  const duration = Math.max(...times) - Math.min(...times);
+  const seconds = Math.round(duration / SECOND) || 1;
 
   function decide(ids: string[]): void {
-    const cardFirst = sortBy(shots, [(shot) => shot.id !== card.id]);
     onDecide(
       cardFirst.map(({ assetId }) => ({
         assetId,
@@ -55,38 +52,22 @@ export function SimilarSheet({ card, shots, onDecide, onClose }: Props): ReactNo
         {shots.length} shots in {countOf(seconds, 'second')}. Tap the ones to keep.
       </Text>
       <FlatList
-        data={shots}
-        numColumns={2}
-        keyExtractor={(shot) => shot.assetId}
+        data={rowsOf(cardFirst)}
         contentContainerStyle={styles.shots}
-        renderItem={({ item: shot, index }) => {
-          const isKept = keptIds.includes(shot.assetId);
-          return (
-            <Tappable
-              role="checkbox"
-              aria-label={`Keep shot ${index + 1}`}
-              aria-checked={isKept}
-              style={[styles.ring, isKept && styles.keptRing]}
-              onPress={() => {
-                haptics.select();
-                setKeptIds((ids) => xor(ids, [shot.assetId]));
-              }}
-            >
-              <Thumbnail
-                assetId={shot.assetId}
-                style={[styles.shot, { aspectRatio: aspectOf(shot) }]}
-              >
-                <Tag
-                  isWhite={isKept}
-                  icon={isKept ? 'checkmark-circle' : 'trash-outline'}
-                  label={isKept ? 'Keep' : 'Mark'}
-                  style={styles.tag}
-                />
-                {(shot.isFavorite || shot.isSystemFavorite) && <HeartBadge side="right" />}
-              </Thumbnail>
-            </Tappable>
-          );
-        }}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            {row.shots.map((shot) => (
+              <Shot
+                key={shot.assetId}
+                shot={shot}
+                number={cardFirst.indexOf(shot) + 1}
+                columns={row.columns}
+                isKept={keptIds.includes(shot.assetId)}
+                onToggle={() => setKeptIds((ids) => xor(ids, [shot.assetId]))}
+              />
+            ))}
+          </View>
+        )}
       />
       <View style={styles.foot}>
         <Text variant="caption" color="secondary" centered confined>
@@ -110,10 +91,50 @@ export function SimilarSheet({ card, shots, onDecide, onClose }: Props): ReactNo
   );
 }
 
+/** Two to a row. Upright shots after the first two go three to a row, so that five fit at once. */
+function rowsOf(shots: Photo[]): { shots: Photo[]; columns: number }[] {
+  const columns = shots[0]?.orientation === 'portrait' ? 3 : 2;
+  const rest = chunk(shots.slice(2), columns).map((row) => ({ shots: row, columns }));
+  return [{ shots: shots.slice(0, 2), columns: 2 }, ...rest];
+}
+
+interface ShotProps {
+  shot: Photo;
+  number: number;
+  columns: number;
+  isKept: boolean;
+  onToggle(): void;
+}
+
+function Shot({ shot, number, columns, isKept, onToggle }: ShotProps): ReactNode {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={`Keep shot ${number}`}
+      aria-checked={isKept}
+      style={[styles.ring, { width: `${100 / columns}%` }, isKept && styles.keptRing]}
+      onPress={() => {
+        haptics.select();
+        onToggle();
+      }}
+    >
+      <Thumbnail assetId={shot.assetId} style={[styles.shot, { aspectRatio: aspectOf(shot) }]}>
+        <Tag
+          isWhite={isKept}
+          icon={isKept ? 'checkmark-circle' : 'trash-outline'}
+          label={isKept ? 'Keep' : 'Mark'}
+          style={styles.tag}
+        />
+        {isLoved(shot) && <HeartBadge side="right" edge="top" />}
+      </Thumbnail>
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   shots: { padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   ring: {
-    width: '50%',
     padding: 3,
     borderWidth: 2,
     borderColor: colors.raised,

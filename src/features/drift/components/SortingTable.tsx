@@ -12,15 +12,15 @@ import { haptics } from '@/lib/haptics';
 import { spacing } from '@/lib/tokens';
 import { countOf } from '@/lib/words';
 
-import { useSurroundings } from '../api/drift.queries';
-import type { Action, Decision } from '../engine/actions';
-import type { SwipeAction } from '../engine/swipe';
-import { canUndo, type Session } from '../store/session';
 import { ActionBar, Spotlight } from './ActionBar';
 import { CardCaption } from './CardCaption';
 import { CardStack } from './CardStack';
 import { Guide } from './Guide';
 import { SimilarSheet } from './SimilarSheet';
+import { useSurroundings } from '../api/drift.queries';
+import type { Action, Decision } from '../engine/actions';
+import type { SwipeAction } from '../engine/swipe';
+import { canUndo, type Session } from '../store/session';
 
 /** The cards, the top one's caption, and the buttons. */
 export function SortingTable({ session, top }: { session: Session; top: Photo }): ReactNode {

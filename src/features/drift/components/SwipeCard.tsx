@@ -17,8 +17,8 @@ import type { Size } from '@/lib/geometry';
 import { spokenActions, type SpokenAction } from '@/lib/spokenActions';
 import { colors, radii } from '@/lib/tokens';
 
-import { CARD_TIMING, useCardMotion, type CardControl } from '../hooks/useCardMotion';
 import { Stamps } from './Stamps';
+import { CARD_TIMING, useCardMotion, type CardControl } from '../hooks/useCardMotion';
 
 /** How far each card behind shows above the one before it. */
 export const PEEK = 10;

@@ -9,7 +9,7 @@ interface StandardDeck {
   filterOn(today: Day): PhotoFilter;
 }
 
-export const STANDARD_DECKS = {
+const STANDARD_DECKS = {
   everything: { title: 'Everything', filterOn: () => ({}) },
   onThisDay: { title: 'On this day', filterOn: (today) => ({ days: anniversariesOf(today) }) },
   similar: { title: 'Similar shots', filterOn: () => ({ kinds: ['burst'] }) },

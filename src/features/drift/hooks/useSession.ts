@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { showFailure } from '@/components/ui/toast';
 import { PHOTO_TOPICS } from '@/features/photos/api/photos.queries';
 import { useSetting } from '@/features/preferences/api/settings.queries';
 import { announce, type Topic } from '@/lib/queries';
@@ -31,7 +31,7 @@ export function useSession(): Session {
           client,
           decisions.flatMap(({ action }) => TOPICS_WRITTEN[action]),
         ),
-      onFailure: (message) => showToast('failure', message),
+      onFailure: showFailure,
     }),
   );
 

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { uniqBy, without } from 'es-toolkit';
+import { attemptAsync, uniqBy, without } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -52,7 +52,7 @@ export interface Session {
 
 interface Listener {
   onSaved(decisions: Decision[]): void;
-  onFailure(message: string): void;
+  onFailure(message: string, error: unknown): void;
 }
 
 export function sortedToday({ saved, unsaved }: SessionState): number {
@@ -158,21 +158,21 @@ export function createSession(
         returned: null,
       });
       await enqueue(async () => {
-        const tally = await recordStep(services, decisions).catch(() => null);
+        const [error, tally] = await attemptAsync(() => recordStep(services, decisions));
         setState((state) => ({
           saved: tally ?? state.saved,
           unsaved: without(state.unsaved, step),
         }));
         if (tally) return listener.onSaved(decisions);
         putOnTop(card, decision);
-        listener.onFailure('Couldn’t save that. The photo is back on top.');
+        listener.onFailure('Couldn’t save that, so the photo is back.', error);
       });
     },
 
     undo: () =>
       enqueue(async () => {
-        const decisions = await undoStep(services).catch(() => null);
-        if (!decisions) return listener.onFailure('Couldn’t undo. Nothing has changed.');
+        const [error, decisions] = await attemptAsync(() => undoStep(services));
+        if (!decisions) return listener.onFailure('Couldn’t undo.', error);
         listener.onSaved(decisions);
         const [decision] = decisions;
         const [card] = decision ? await readCards([decision.assetId]) : [];

@@ -24,10 +24,10 @@ import { useStackNavigation } from '@/lib/routes';
 import { turningActions } from '@/lib/spokenActions';
 import { useHideSplash } from '@/lib/useHideSplash';
 
-import { planPages } from '../engine/heroPages';
 import { HeroHeader } from './HeroHeader';
 import { HeroPageView } from './HeroPageView';
 import { toneOf } from './layouts';
+import { planPages } from '../engine/heroPages';
 import type { HeroFrame } from './layouts/layoutProps';
 
 export interface HeroHandle {
@@ -81,6 +81,7 @@ export function Hero({ ref, edition, frame, pull, isSettled, onMovingChange }: P
         page={page}
         index={number}
         position={position}
+        pull={pull}
         today={edition.date}
         frame={frame}
         isCurrent={number === index}

@@ -3,20 +3,21 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useDerivedValue, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 
 import { ToneContext } from '@/components/ui/tone';
-import { spokenActions, type SpokenAction } from '@/lib/spokenActions';
 import { ageLabel, fullDate } from '@/lib/dayLabels';
 import type { Day } from '@/lib/days';
 import { useStackNavigation } from '@/lib/routes';
+import { spokenActions, type SpokenAction } from '@/lib/spokenActions';
 import { titleText } from '@/lib/words';
 
-import type { HeroPage } from '../engine/heroPages';
 import { HERO_LAYOUTS, toneOf } from './layouts';
+import type { HeroPage } from '../engine/heroPages';
 import type { HeroFrame } from './layouts/layoutProps';
 
 interface Props {
   page: HeroPage;
   index: number;
   position: SharedValue<number>;
+  pull: SharedValue<number>;
   today: Day;
   frame: HeroFrame;
   isCurrent: boolean;

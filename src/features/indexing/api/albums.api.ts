@@ -12,9 +12,9 @@ import { MINUTE } from '@/lib/time';
 import type { LibraryAlbum } from '@/services/photoLibrary';
 import type { Uses } from '@/services/services';
 
+import { hasFullAccess } from './access.api';
 import { isSecondhandAlbum } from '../engine/albumTitles';
 import type { Job } from '../engine/job';
-import { hasFullAccess } from './access.api';
 
 const IDS_A_STATEMENT = 2000;
 /** On Android one album, Camera, can hold nearly the whole library. */

@@ -2,8 +2,8 @@ import { noop } from 'es-toolkit';
 
 import type { Services } from '@/services/services';
 
-import type { Job } from '../engine/job';
 import { listLibrary, locateLibrary } from './passes.api';
+import type { Job } from '../engine/job';
 
 export const UNWATCHED: Job = {
   report: noop,

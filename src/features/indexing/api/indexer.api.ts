@@ -5,9 +5,9 @@ import { oneAtATime } from '@/lib/async';
 import { createSignal } from '@/lib/signal';
 import type { Uses } from '@/services/services';
 
-import type { Job, Progress } from '../engine/job';
 import { closeFirstIndex, listLibrary, locateLibrary } from './passes.api';
 import { namePlaces } from './placeNames.api';
+import type { Job, Progress } from '../engine/job';
 
 type Pass = 'list' | 'locate' | 'name';
 

@@ -5,11 +5,11 @@ import { inTime } from '@/lib/async';
 import { hasAccess } from '@/services/photoLibrary';
 import type { Uses } from '@/services/services';
 
-import type { Job } from '../engine/job';
 import { syncAlbums } from './albums.api';
 import { locatePhotos } from './locations.api';
 import { scanPhotos } from './scan.api';
 import { refreshTrips } from './trips.api';
+import type { Job } from '../engine/job';
 
 /** The quick pass: every photo's metadata, then the albums. */
 export async function listLibrary(

@@ -6,9 +6,9 @@ import { writeSettings } from '@/features/preferences/api/settings.api';
 import type { Clock } from '@/services/device';
 import type { LibraryAsset } from '@/services/photoLibrary';
 
+import { settleRows, type ChangedRow } from './moments.api';
 import { standsAlone } from '../engine/moments';
 import { DATE_COLUMNS, dateInZone } from '../engine/photoDate';
-import { settleRows, type ChangedRow } from './moments.api';
 
 const FACT_COLUMNS = [
   'filename',

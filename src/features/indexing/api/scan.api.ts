@@ -7,8 +7,8 @@ import { inTime } from '@/lib/async';
 import { hasAccess, type LibraryAsset } from '@/services/photoLibrary';
 import type { Uses } from '@/services/services';
 
-import type { Job } from '../engine/job';
 import { putOutOfReach, writeRows } from './photoRows.api';
+import type { Job } from '../engine/job';
 
 export const BATCH_SIZE = 500;
 

@@ -16,7 +16,8 @@ const FILENAME_DATE =
 /** As PhotoIndex stores it. */
 export interface PhotoDate {
   createdAt: number;
-  day: Day | '';
+  /** '' when undated. */
+  day: Day;
   year: number | null;
   month: number | null;
   minuteOfDay: number | null;

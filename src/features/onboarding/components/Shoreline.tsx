@@ -1,19 +1,24 @@
+import { clamp } from 'es-toolkit';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { clamp } from 'es-toolkit';
 
 import { Icon } from '@/components/ui/Icon';
 import { Scrim } from '@/components/ui/Scrim';
 import { colors, radii, spacing, tint } from '@/lib/tokens';
 
+import bloom from '../../../../assets/onboarding/bloom.webp';
+import coast from '../../../../assets/onboarding/coast.webp';
+import ridges from '../../../../assets/onboarding/ridges.webp';
+import town from '../../../../assets/onboarding/town.webp';
+
 const TALLEST = 210;
-const SCENES: { source: number; width: number; height: number }[] = [
-  { source: require('../../../../assets/onboarding/town.webp'), width: 130, height: 88 },
-  { source: require('../../../../assets/onboarding/coast.webp'), width: 140, height: TALLEST },
-  { source: require('../../../../assets/onboarding/bloom.webp'), width: 96, height: 96 },
-  { source: require('../../../../assets/onboarding/ridges.webp'), width: 94, height: 138 },
+const SCENES = [
+  { source: town, width: 130, height: 88 },
+  { source: coast, width: 140, height: TALLEST },
+  { source: bloom, width: 96, height: 96 },
+  { source: ridges, width: 94, height: 138 },
 ];
 /** What the rest of the page needs. On a small phone the pictures give way to it. */
 const PAGE_WITHOUT_PICTURES = 634;

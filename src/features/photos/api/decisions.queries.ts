@@ -4,10 +4,10 @@ import { showToast } from '@/components/ui/toast';
 import { haptics } from '@/lib/haptics';
 import { useServices } from '@/services/context';
 
-import type { Photo } from '../engine/photo';
 import { addFavorite, removeFavorite } from './favorites.api';
 import { hide, unhide, type ThingToHide } from './hidden.api';
 import { dropMarks, markForDeletion, updateMarks } from './marks.api';
+import type { Photo } from '../engine/photo';
 
 export function useToggleFavorite({
   mayJoinWidget,

@@ -2,11 +2,11 @@ import sql from 'sql-template-tag';
 
 import type { Reader, Transaction } from '@/db/query';
 
-import type { Photo } from '../engine/photo';
 import { matches } from './filter.sql';
 import { countPhotos, readPhotos } from './photos.api';
 import { refreshStanding } from './standing.api';
 import { visibleOn } from './visibility.sql';
+import type { Photo } from '../engine/photo';
 
 export const WIDGET_LIMIT = 20;
 

@@ -3,9 +3,9 @@ import sql, { empty } from 'sql-template-tag';
 import type { Reader } from '@/db/query';
 import type { PhotoFilter } from '@/lib/photoFilter';
 
-import type { Photo } from '../engine/photo';
 import { NEWEST_FIRST, OLDEST_FIRST, readPhotos } from './photos.api';
 import { visibleOn, type Surface } from './visibility.sql';
+import type { Photo } from '../engine/photo';
 
 export const PAGE_SIZE = 120;
 

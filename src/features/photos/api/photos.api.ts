@@ -4,9 +4,9 @@ import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { readColumn, readNumber, type Reader } from '@/db/query';
 import type { Random } from '@/lib/random';
 
-import { inOrderOf, type Photo } from '../engine/photo';
 import { matches } from './filter.sql';
-import { HIDDEN_NOW, visibleOn, type Surface } from './visibility.sql';
+import { HIDDEN_NOW, IN_REVIEW, SUITS, visibleOn, type Surface } from './visibility.sql';
+import { inOrderOf, type Photo } from '../engine/photo';
 
 const FLAGS = [
   'isFavorite',
@@ -65,6 +65,12 @@ export async function readListedPhotos(
     where: sql`${matches({ assetIds })} AND ${condition}`,
   });
   return inOrderOf(assetIds, photos);
+}
+
+/** Null for a photo that is deleted, out of reach or excluded. */
+export async function readPhoto(reader: Reader, assetId: string): Promise<Photo | null> {
+  const [photo] = await readListedPhotos(reader, [assetId], sql`(${SUITS.search} OR ${IN_REVIEW})`);
+  return photo ?? null;
 }
 
 /** Like `readListedPhotos`, for a list so long that only the ids are worth reading. */

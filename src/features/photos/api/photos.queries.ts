@@ -14,11 +14,10 @@ import { VISIBILITY_TOPICS, type Topic } from '@/lib/queries';
 import { MINUTE } from '@/lib/time';
 import { useServices } from '@/services/context';
 
-import type { Photo } from '../engine/photo';
 import { countGroups, PAGE_SIZE, readPage, type GroupCounts, type Listing } from './pages.api';
-import { countPhotos, readListedPhotos } from './photos.api';
-import { IN_REVIEW, SUITS, visibleOn, type Surface } from './visibility.sql';
-import sql from 'sql-template-tag';
+import { countPhotos, readPhoto } from './photos.api';
+import { visibleOn, type Surface } from './visibility.sql';
+import type { Photo } from '../engine/photo';
 
 export const PHOTO_TOPICS: Topic[] = [...VISIBILITY_TOPICS, 'favorites'];
 
@@ -34,15 +33,11 @@ export interface Listed {
   total: number;
 }
 
-/** Null for a photo that is deleted, out of reach or excluded. */
 export function usePhoto(assetId: string): UseQueryResult<Photo | null> {
   const { db } = useServices();
   return useQuery({
     queryKey: ['photo', assetId],
-    queryFn: async () => {
-      const [photo] = await readListedPhotos(db, [assetId], sql`(${SUITS.search} OR ${IN_REVIEW})`);
-      return photo ?? null;
-    },
+    queryFn: () => readPhoto(db, assetId),
     gcTime: 0,
     meta: { reads: PHOTO_TOPICS },
   });

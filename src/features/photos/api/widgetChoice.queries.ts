@@ -3,9 +3,9 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/services/context';
 
-import type { Photo } from '../engine/photo';
 import { readWidgetPhotos, setInWidget, WIDGET_LIMIT } from './favorites.api';
 import { PHOTO_TOPICS } from './photos.queries';
+import type { Photo } from '../engine/photo';
 
 const REFUSALS = {
   full: `The widget holds ${WIDGET_LIMIT} photos. Turn one off under Settings, Widget to make room.`,

@@ -4,9 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { colors, radii, shade, spacing } from '@/lib/tokens';
 
-export function HeartBadge({ side = 'left' }: { side?: 'left' | 'right' }): ReactNode {
+interface Corner {
+  side?: 'left' | 'right';
+  edge?: 'top' | 'bottom';
+}
+
+export function HeartBadge({ side = 'left', edge = 'bottom' }: Corner): ReactNode {
   return (
-    <View style={[styles.badge, { [side]: spacing.sm }]}>
+    <View style={[styles.badge, { [side]: spacing.sm, [edge]: spacing.sm }]}>
       <Icon name="heart" size={15} color={colors.heart} />
     </View>
   );
@@ -15,7 +20,6 @@ export function HeartBadge({ side = 'left' }: { side?: 'left' | 'right' }): Reac
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    bottom: spacing.sm,
     padding: 6,
     borderRadius: radii.pill,
     backgroundColor: shade(0.6),

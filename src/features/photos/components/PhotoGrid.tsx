@@ -9,10 +9,10 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { spacing } from '@/lib/tokens';
 import { countOf } from '@/lib/words';
 
+import { PhotoTile } from './PhotoTile';
 import { groupKeyOf, type Listing } from '../api/pages.api';
 import type { Listed } from '../api/photos.queries';
 import { GRID_GAP, gridRows, spreadSize, tileSize, type GridRow } from '../engine/gridRows';
-import { PhotoTile } from './PhotoTile';
 
 interface Props extends Pick<FlashListProps<GridRow>, 'ListHeaderComponent' | 'onScroll'> {
   ref?: Ref<FlashListRef<GridRow>>;

@@ -5,9 +5,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useStackNavigation } from '@/lib/routes';
 import { colors } from '@/lib/tokens';
 
+import { PhotoImage } from './PhotoImage';
 import type { Photo } from '../engine/photo';
 import { describePhoto } from '../engine/photoLabels';
-import { PhotoImage } from './PhotoImage';
 
 interface Props {
   photo: Photo;

@@ -46,6 +46,11 @@ export function isDated(photo: Photo): photo is DatedPhoto {
   return photo.day !== null;
 }
 
+/** A favorite, here or in the system's library. */
+export function isLoved(photo: Photo): boolean {
+  return photo.isFavorite || photo.isSystemFavorite;
+}
+
 export function assetIdsOf(photos: readonly { assetId: string }[]): string[] {
   return photos.map((photo) => photo.assetId);
 }

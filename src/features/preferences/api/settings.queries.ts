@@ -4,8 +4,8 @@ import type { Reader } from '@/db/query';
 import type { Hemisphere } from '@/lib/seasons';
 import { useServices } from '@/services/context';
 
-import { resolveHemisphere } from '../engine/hemisphere';
 import { readSettings, writeSettings, type Settings } from './settings.api';
+import { resolveHemisphere } from '../engine/hemisphere';
 
 /** Fetched before the first screen, so reading it never suspends. */
 export function settingsQuery(reader: Reader): UseSuspenseQueryOptions<Settings> {

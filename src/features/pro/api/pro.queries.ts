@@ -4,19 +4,17 @@ import { createContext } from 'react';
 import { create, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { randomOrder, readPhotos } from '@/features/photos/api/photos.api';
-import { visibleOnHome } from '@/features/photos/api/visibility.sql';
 import { assetIdsOf } from '@/features/photos/engine/photo';
 import { inTime } from '@/lib/async';
 import { useStackNavigation } from '@/lib/routes';
-import { SECOND, todayOn } from '@/lib/time';
+import { SECOND } from '@/lib/time';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 import type { Product } from '@/services/billing';
 import { useServices } from '@/services/context';
 
+import { readShowcase } from './showcase.api';
 import { isUnlocked, type Access } from '../engine/entitlement';
 import { STORE_PATIENCE, type Membership } from '../store/membership';
-import sql from 'sql-template-tag';
 
 /** A payer back after a week away is locked until the store answers, which is usually at once. */
 const WAIT_FOR_STORE = 2 * SECOND;
@@ -67,17 +65,11 @@ export function useProducts(): UseQueryResult<Product[]> {
   });
 }
 
-/** The user's own photos for behind the Paywall, favorites first. */
 export function useShowcaseIds(count: number): string[] {
-  const { db, clock, random } = useServices();
+  const services = useServices();
   const { data = [] } = useQuery({
     queryKey: ['showcase', count],
-    queryFn: () =>
-      readPhotos(db, {
-        where: visibleOnHome(todayOn(clock), { kinds: ['bestShot'] }),
-        orderBy: sql`p.isFavorite DESC, p.surfacedOn IS NULL, ${randomOrder(random)}`,
-        limit: count,
-      }),
+    queryFn: () => readShowcase(services, count),
     gcTime: 0,
   });
   return assetIdsOf(data);

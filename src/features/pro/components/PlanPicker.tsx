@@ -8,9 +8,9 @@ import { haptics } from '@/lib/haptics';
 import { spacing } from '@/lib/tokens';
 import type { Plan } from '@/services/billing';
 
+import { PlanCard } from './PlanCard';
 import { useProducts } from '../api/pro.queries';
 import { PLANS } from '../engine/plans';
-import { PlanCard } from './PlanCard';
 
 interface Props {
   ownedPlan: Plan | null;

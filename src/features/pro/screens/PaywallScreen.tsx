@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +14,6 @@ import { showToast } from '@/components/ui/toast';
 import { haptics } from '@/lib/haptics';
 import type { StackProps } from '@/lib/routes';
 import { shade, spacing } from '@/lib/tokens';
-import { useIsFocused } from '@react-navigation/native';
 
 import {
   useAccess,

@@ -8,12 +8,12 @@ import type { Day } from '@/lib/days';
 import type { PhotoFilter } from '@/lib/photoFilter';
 import type { Title } from '@/lib/words';
 
+import { isFreshOn, isWithinTitleRest, readBestShots, unseenFirst } from './candidates.api';
 import type { Tally } from '../engine/census';
 import type { Occasion } from '../engine/occasion';
 import { pickPhotos } from '../engine/picking';
 import { reasonFor } from '../engine/reasons';
 import { collectionSize, rankSubjects, SMALLEST_COLLECTION } from '../engine/subjects';
-import { isFreshOn, isWithinTitleRest, readBestShots, unseenFirst } from './candidates.api';
 
 const CANDIDATES = 300;
 const MIX = { theme: 'mix', title: { lead: 'From your', accent: 'library' } };

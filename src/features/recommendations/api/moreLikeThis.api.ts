@@ -10,8 +10,8 @@ import { seasonMonths } from '@/lib/seasons';
 import { todayOn } from '@/lib/time';
 import type { Uses } from '@/services/services';
 
-import { mostAlike } from '../engine/likeness';
 import { readBestShots } from './candidates.api';
+import { mostAlike } from '../engine/likeness';
 
 const CANDIDATES = 40;
 /** About 10 km, so that a place needs no name. */

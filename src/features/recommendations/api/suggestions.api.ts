@@ -7,9 +7,9 @@ import type { Day } from '@/lib/days';
 import { shuffled } from '@/lib/random';
 import { titleText, type Title } from '@/lib/words';
 
+import { isWithinTitleRest } from './candidates.api';
 import type { Tally } from '../engine/census';
 import type { Occasion } from '../engine/occasion';
-import { isWithinTitleRest } from './candidates.api';
 import { suggestThisSeason, suggestThisWeek } from './suggestions/anotherYear';
 import { suggestFavoriteDay } from './suggestions/favoriteDay';
 import { suggestHourOrShape } from './suggestions/hourOrShape';
@@ -30,10 +30,11 @@ const KINDS: Record<string, SuggestionKind> = {
   favoriteDay: suggestFavoriteDay,
 };
 
-export interface StoredSuggestion {
+interface StoredSuggestion {
   kind: string;
   title: Title;
   reason: string;
+  place?: string | null;
   assetIds: string[];
   coverIds: string[];
 }
@@ -73,15 +74,14 @@ export async function makeSuggestions(
   for (const [kind, suggest] of kinds) {
     const find = suggestions.length < MOST_SUGGESTIONS && (await suggest(scout));
     if (!find) continue;
-    const { title, reason, photos, covers } = find;
+    const { photos, covers, ...text } = find;
     suggestions.push({
       kind,
-      title,
-      reason,
+      ...text,
       assetIds: assetIdsOf(photos),
       coverIds: assetIdsOf(covers),
     });
-    scout.takenTitles.push(titleText(title));
+    scout.takenTitles.push(titleText(text.title));
     scout.takenPhotos.push(...photos);
   }
 

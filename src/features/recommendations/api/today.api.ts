@@ -12,7 +12,6 @@ import { todayOn } from '@/lib/time';
 import type { Title } from '@/lib/words';
 import type { Uses } from '@/services/services';
 
-import { groupByYear, type YearGroup } from '../engine/onThisDay';
 import { readBestShots, readCensus } from './candidates.api';
 import {
   discardCollection,
@@ -22,6 +21,8 @@ import {
 } from './collection.api';
 import { redrawHero } from './hero.api';
 import { makeSuggestions, readSuggestions } from './suggestions.api';
+import { groupByYear, type YearGroup } from '../engine/onThisDay';
+import { takenAt } from './suggestions/scout';
 
 export interface Story {
   title: Title;
@@ -118,10 +119,11 @@ async function readVisibleSuggestions(reader: Reader, date: Day): Promise<Sugges
 
   return stored.flatMap(({ assetIds, coverIds, ...text }) => {
     const photos = inOrderOf(assetIds, visible);
-    // Once most of a card is hidden, so is whatever its title names.
-    if (photos.length <= assetIds.length / 2) return [];
+    const [spareCover] = takenAt(text.place, photos);
+    // With half of its photos gone, what a card says may no longer be true.
+    if (!spareCover || photos.length <= assetIds.length / 2) return [];
     const covers = inOrderOf(coverIds, visible);
-    return { ...text, photos, covers: covers.length > 0 ? covers : photos.slice(0, 1) };
+    return { ...text, photos, covers: covers.length > 0 ? covers : [spareCover] };
   });
 }
 

@@ -1,6 +1,6 @@
 import { minBy, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
-import { shapeOf, type Photo } from '@/features/photos/engine/photo';
+import { isLoved, shapeOf, type Photo } from '@/features/photos/engine/photo';
 import { shuffled, type Random } from '@/lib/random';
 
 const HERO_SIZE = 8;
@@ -29,7 +29,7 @@ export function drawHero(
     (photo) => leadIds.includes(photo.assetId),
     (photo) => photo.assetId === history.lastLeadId,
     (photo) => photo.shownCount,
-    (photo) => !(photo.isFavorite || photo.isSystemFavorite || photo.placeId !== null),
+    (photo) => !(isLoved(photo) || photo.placeId !== null),
   ]);
   if (!lead) return { heroIds: [], leadIds };
 

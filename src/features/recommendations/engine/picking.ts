@@ -1,6 +1,6 @@
 import { compact, maxBy, pull, range, sortBy } from 'es-toolkit';
 
-import type { DatedPhoto, Photo } from '@/features/photos/engine/photo';
+import { isLoved, type DatedPhoto, type Photo } from '@/features/photos/engine/photo';
 import { daysBetween, monthOf, yearOf } from '@/lib/days';
 
 import { isInSeason, type Occasion } from './occasion';
@@ -26,7 +26,7 @@ const TINY_LONG_SIDE = 800;
 export function merit(photo: Photo): number {
   const longSide = Math.max(photo.width, photo.height);
   return (
-    (photo.isFavorite || photo.isSystemFavorite ? POINTS.favorite : 0) +
+    (isLoved(photo) ? POINTS.favorite : 0) +
     (photo.isKept ? POINTS.kept : 0) +
     (photo.isSecondhand ? POINTS.secondhand : 0) +
     (longSide > 0 && longSide < TINY_LONG_SIDE ? POINTS.tiny : 0)

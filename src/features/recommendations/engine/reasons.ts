@@ -65,7 +65,7 @@ export function yearsOf(photos: DatedPhoto[]): string {
   return uniq([Math.min(...years), Math.max(...years)]).join(' to ');
 }
 
-export function seasonNumberOf(day: Day): number {
+function seasonNumberOf(day: Day): number {
   return seasonNumber(yearOf(day), monthOf(day));
 }
 

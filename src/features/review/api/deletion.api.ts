@@ -11,8 +11,8 @@ import { inTime } from '@/lib/async';
 import type { Fingerprint, PhotoLibrary } from '@/services/photoLibrary';
 import type { Uses } from '@/services/services';
 
-import type { DeleteOutcome } from '../engine/outcome';
 import { PENDING_ITEMS } from './review.api';
+import type { DeleteOutcome } from '../engine/outcome';
 
 /** Android refuses a request for much more. */
 const BATCH_SIZE = 1000;

@@ -8,9 +8,9 @@ import { VISIBILITY_TOPICS } from '@/lib/queries';
 import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
 import { useServices } from '@/services/context';
 
-import { describeOutcome } from '../engine/outcome';
 import { deleteMarked } from './deletion.api';
 import { countPending, readPendingIds } from './review.api';
+import { describeOutcome } from '../engine/outcome';
 
 export const TRASH_NAME = Platform.OS === 'android' ? 'the trash' : 'Recently Deleted';
 

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { usePhoto } from '@/features/photos/api/photos.queries';
 import { HeartBadge } from '@/features/photos/components/HeartBadge';
 import { Thumbnail } from '@/features/photos/components/Thumbnail';
+import { isLoved } from '@/features/photos/engine/photo';
 import { describePhoto } from '@/features/photos/engine/photoLabels';
 import { palettes, radii, spacing } from '@/lib/tokens';
 
@@ -20,17 +21,17 @@ interface Props {
 /** Reads its own photo, so that 5,000 marks cost only their ids. */
 export function MarkedTile({ assetId, isLocked, onOpen, onRestore }: Props): ReactNode {
   const { data: photo } = usePhoto(assetId);
-  const isLoved = photo?.isFavorite || photo?.isSystemFavorite;
+  const wearsHeart = photo && isLoved(photo);
   const name = photo ? describePhoto(photo) : 'Photo';
   return (
     <View style={styles.cell}>
       <Tappable
-        aria-label={isLoved ? `${name}, a favorite` : name}
+        aria-label={wearsHeart ? `${name}, a favorite` : name}
         disabled={isLocked}
         onPress={onOpen}
       >
         <Thumbnail assetId={assetId} style={styles.picture}>
-          {isLoved && <HeartBadge />}
+          {wearsHeart && <HeartBadge />}
         </Thumbnail>
       </Tappable>
       <Tappable

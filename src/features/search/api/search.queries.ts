@@ -5,8 +5,8 @@ import { PHOTO_TOPICS } from '@/features/photos/api/photos.queries';
 import type { Hemisphere } from '@/lib/seasons';
 import { useServices } from '@/services/context';
 
-import type { Vocabulary } from '../engine/vocabulary';
 import { readShelves, readVocabulary, type Shelves } from './search.api';
+import type { Vocabulary } from '../engine/vocabulary';
 
 export function useVocabulary(hemisphere: Hemisphere): UseQueryResult<Vocabulary> {
   const { db } = useServices();

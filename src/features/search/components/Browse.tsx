@@ -13,9 +13,9 @@ import type { SearchChips } from '@/lib/routes';
 import { fonts, radii, spacing } from '@/lib/tokens';
 import { countOf } from '@/lib/words';
 
+import { PlaceNamesNote } from './PlaceNamesNote';
 import type { Shelves } from '../api/search.api';
 import { cityChoices } from '../engine/places';
-import { PlaceNamesNote } from './PlaceNamesNote';
 
 const PLACE_COLUMNS = 3;
 const PLACES_SHOWN = 6;

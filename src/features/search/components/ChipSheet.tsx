@@ -11,8 +11,8 @@ import type { SearchChips } from '@/lib/routes';
 import { SEASONS } from '@/lib/seasons';
 import { spacing } from '@/lib/tokens';
 
-import type { Shelves } from '../api/search.api';
 import { PlaceList } from './PlaceList';
+import type { Shelves } from '../api/search.api';
 
 const SHORT_LISTS = { season: SEASONS, orientation: ORIENTATIONS };
 

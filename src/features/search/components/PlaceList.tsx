@@ -10,9 +10,9 @@ import type { SearchChips } from '@/lib/routes';
 import { spacing } from '@/lib/tokens';
 import { formatNumber } from '@/lib/words';
 
+import { PlaceNamesNote } from './PlaceNamesNote';
 import { LONGEST_QUERY } from '../engine/criteria';
 import { cityChoices, countryChoices, filterChoices, type PlaceCount } from '../engine/places';
-import { PlaceNamesNote } from './PlaceNamesNote';
 
 interface Props {
   places: PlaceCount[];

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui/toast';
+import { statusOf } from '@/features/indexing/api/indexer.api';
 import { useIndexer } from '@/features/indexing/api/indexing.queries';
 import { forgetFailures } from '@/features/indexing/api/passes.api';
 import {
@@ -13,7 +14,6 @@ import { readYears } from '@/features/photos/api/photos.api';
 import { IN_REACH } from '@/features/photos/api/visibility.sql';
 import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
 import { useServices } from '@/services/context';
-import { statusOf } from '@/features/indexing/api/indexer.api';
 
 export function useReindex(): ExclusiveAction<void> {
   const services = useServices();

@@ -21,12 +21,13 @@ interface Props {
   isEnabled: boolean;
   onClose(): void;
   children: ReactNode;
-  /** Stays in place above the photo, and fades as the drag begins. */
-  overlay: ReactNode;
+  /** These two stay in place over the photo, and fade as the drag begins. */
+  header: ReactNode;
+  footer: ReactNode;
 }
 
 /** The photo follows a downward drag and shrinks, while the screen behind shows through. */
-export function DragToClose({ isEnabled, onClose, children, overlay }: Props): ReactNode {
+export function DragToClose({ isEnabled, onClose, children, header, footer }: Props): ReactNode {
   const fullDrag = useSafeAreaFrame().height * 0.4;
   const drag = useSharedValue(0);
 
@@ -68,9 +69,8 @@ export function DragToClose({ isEnabled, onClose, children, overlay }: Props): R
           <Animated.View style={[styles.fill, following]}>{children}</Animated.View>
         </View>
       </GestureDetector>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.overlay, fading]}>
-        {overlay}
-      </Animated.View>
+      <Animated.View style={[styles.edge, { top: 0 }, fading]}>{header}</Animated.View>
+      <Animated.View style={[styles.edge, { bottom: 0 }, fading]}>{footer}</Animated.View>
     </>
   );
 }
@@ -78,5 +78,5 @@ export function DragToClose({ isEnabled, onClose, children, overlay }: Props): R
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { backgroundColor: colors.black },
-  overlay: { pointerEvents: 'box-none' },
+  edge: { position: 'absolute', left: 0, right: 0 },
 });

@@ -18,54 +18,64 @@ import { dotted } from '@/lib/words';
 
 const DISC = { discStyle: { backgroundColor: colors.raised }, showsLabel: true };
 
-interface Props {
+interface HeaderProps {
   assetId: string;
   /** "2 of 8", when there is more than one. */
   counter: string | null;
-  isReview: boolean;
   onClose(): void;
 }
 
-export function ViewerOverlay({ assetId, counter, isReview, onClose }: Props): ReactNode {
-  const insets = useSafeAreaInsets();
+export function ViewerHeader({ assetId, counter, onClose }: HeaderProps): ReactNode {
+  const { top } = useSafeAreaInsets();
   const { data: photo } = usePhoto(assetId);
-  const { mutate: restore } = useRestorePhotos();
   return (
-    <>
-      <FadeIn style={[styles.edge, { top: 0 }]}>
-        <Scrim edge="top" height={insets.top + 110} opacity={0.7} hold={0.6} />
-        <View style={[styles.top, { marginTop: insets.top + spacing.xs }]}>
-          <DiscButton icon="close" label="Close" discStyle={DISC.discStyle} onPress={onClose} />
-          <View style={styles.caption}>
-            <Text variant="bodyStrong" confined>
-              {photo && dateOf(photo)}
-            </Text>
-            <Text variant="fine" confined numberOfLines={1}>
-              {dotted(photo && shortPlace(photo), counter)}
-            </Text>
-          </View>
+    <FadeIn>
+      <Scrim edge="top" height={top + 110} opacity={0.7} hold={0.6} />
+      <View style={[styles.top, { marginTop: top + spacing.xs }]}>
+        <DiscButton icon="close" label="Close" discStyle={DISC.discStyle} onPress={onClose} />
+        <View style={styles.caption}>
+          <Text variant="bodyStrong" confined>
+            {photo && dateOf(photo)}
+          </Text>
+          <Text variant="fine" confined numberOfLines={1}>
+            {dotted(photo && shortPlace(photo), counter)}
+          </Text>
         </View>
-      </FadeIn>
-      <FadeIn style={[styles.edge, { bottom: 0 }]}>
-        <Scrim edge="bottom" height={insets.bottom + 130} opacity={0.7} />
-        <View style={[styles.actions, { marginBottom: insets.bottom + spacing.md }]}>
-          {isReview ? (
-            <DiscButton
-              {...DISC}
-              icon="arrow-undo-outline"
-              label="Restore"
-              onPress={() => restore([assetId])}
-            />
-          ) : (
-            <PhotoActions assetId={assetId} photo={photo} />
-          )}
-        </View>
-      </FadeIn>
-    </>
+      </View>
+    </FadeIn>
   );
 }
 
-function PhotoActions({ assetId, photo }: { assetId: string; photo?: Photo | null }): ReactNode {
+export function ViewerFooter({
+  assetId,
+  isReview,
+}: {
+  assetId: string;
+  isReview: boolean;
+}): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { mutate: restore } = useRestorePhotos();
+  return (
+    <FadeIn>
+      <Scrim edge="bottom" height={bottom + 130} opacity={0.7} />
+      <View style={[styles.actions, { marginBottom: bottom + spacing.md }]}>
+        {isReview ? (
+          <DiscButton
+            {...DISC}
+            icon="arrow-undo-outline"
+            label="Restore"
+            onPress={() => restore([assetId])}
+          />
+        ) : (
+          <PhotoActions assetId={assetId} />
+        )}
+      </View>
+    </FadeIn>
+  );
+}
+
+function PhotoActions({ assetId }: { assetId: string }): ReactNode {
+  const { data: photo } = usePhoto(assetId);
   const navigation = useStackNavigation();
   const gate = useProGate();
   const toggleFavorite = useToggleFavorite({ mayJoinWidget: useIsUnlocked() });
@@ -99,7 +109,6 @@ function PhotoActions({ assetId, photo }: { assetId: string; photo?: Photo | nul
 }
 
 const styles = StyleSheet.create({
-  edge: { position: 'absolute', left: 0, right: 0 },
   top: { marginHorizontal: spacing.lg, flexDirection: 'row', alignItems: 'center' },
   caption: { flex: 1, marginRight: TOUCH_TARGET, alignItems: 'center' },
   actions: { flexDirection: 'row', justifyContent: 'center', gap: 46 },

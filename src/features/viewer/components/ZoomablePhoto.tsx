@@ -5,11 +5,14 @@ import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-tool
 
 import { usePhoto } from '@/features/photos/api/photos.queries';
 import { LargePhoto } from '@/features/photos/components/LargePhoto';
+import { PhotoImage } from '@/features/photos/components/PhotoImage';
 import { describePhoto } from '@/features/photos/engine/photoLabels';
 import { fitWithin } from '@/lib/geometry';
 import { spokenActions, type SpokenAction } from '@/lib/spokenActions';
 
 const MOST_ZOOM = 4;
+/** An image is decoded at its view's size, so zooming lays a larger one over the first. */
+const SHARPNESS = 2.5;
 
 interface Props {
   assetId: string;
@@ -55,10 +58,22 @@ export function ZoomablePhoto({
         onPinchStart={() => onZoomChange(true)}
         onGestureEnd={() => onZoomChange((zoom.current?.getState().scale ?? 1) > 1.01)}
       >
-        <LargePhoto assetId={assetId} isCurrent={isCurrent} style={fitWithin(photo, frame)} />
+        <View>
+          <LargePhoto assetId={assetId} isCurrent={isCurrent} style={fitWithin(photo, frame)} />
+          {isZoomed && <PhotoImage assetId={assetId} style={styles.sharpCopy} />}
+        </View>
       </ResumableZoom>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1 } });
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  sharpCopy: {
+    position: 'absolute',
+    width: `${100 * SHARPNESS}%`,
+    height: `${100 * SHARPNESS}%`,
+    transformOrigin: 'top left',
+    transform: [{ scale: 1 / SHARPNESS }],
+  },
+});

@@ -15,7 +15,7 @@ import { outOf } from '@/lib/words';
 
 import { useRemainingIds } from '../api/viewer.queries';
 import { DragToClose } from '../components/DragToClose';
-import { ViewerOverlay } from '../components/ViewerOverlay';
+import { ViewerFooter, ViewerHeader } from '../components/ViewerOverlay';
 import { ZoomablePhoto } from '../components/ZoomablePhoto';
 
 export function ViewerScreen({ navigation, route }: StackProps<'Viewer'>): ReactNode {
@@ -40,6 +40,7 @@ export function ViewerScreen({ navigation, route }: StackProps<'Viewer'>): React
     navigation.goBack();
   }
 
+  if (!currentId) return null;
   const counter = assetIds.length > 1 ? outOf(index + 1, assetIds.length) : null;
   return (
     <ToneContext value="dark">
@@ -48,17 +49,10 @@ export function ViewerScreen({ navigation, route }: StackProps<'Viewer'>): React
         <DragToClose
           isEnabled={!isZoomed}
           onClose={close}
-          overlay={
-            showsOverlay &&
-            !!currentId && (
-              <ViewerOverlay
-                assetId={currentId}
-                counter={counter}
-                isReview={isReview}
-                onClose={close}
-              />
-            )
+          header={
+            showsOverlay && <ViewerHeader assetId={currentId} counter={counter} onClose={close} />
           }
+          footer={showsOverlay && <ViewerFooter assetId={currentId} isReview={isReview} />}
         >
           <PhotoPager
             testID="viewer"

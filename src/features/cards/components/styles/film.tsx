@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { Scrim } from '@/components/ui/Scrim';
 import type { Day } from '@/lib/days';
 
+import { Box, Lettering, Picture, SPREAD, type CardStyle } from './parts';
 import { fitCaption } from '../../engine/caption';
 import { CARD_WIDTH, windowFor } from '../../engine/card';
 import { cardColors } from '../../tokens';
-import { Box, Lettering, Picture, SPREAD, type CardStyle } from './parts';
 
 const EDGE = 148;
 const FRAME_GAP = 26;

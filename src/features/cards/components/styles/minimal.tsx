@@ -3,10 +3,10 @@ import { fitWithin } from '@/lib/geometry';
 import { colors } from '@/lib/tokens';
 import { accentLast } from '@/lib/words';
 
+import { Box, Lettering, Picture, type CardStyle } from './parts';
 import { fitCaption } from '../../engine/caption';
 import { CARD_WIDTH } from '../../engine/card';
 import { cardColors } from '../../tokens';
-import { Box, Lettering, Picture, type CardStyle } from './parts';
 
 const MARGIN = 72;
 const TEXT_WIDTH = CARD_WIDTH - 2 * MARGIN;

@@ -85,7 +85,7 @@ export function Lettering({
   font,
   size,
   color,
-  lineHeight = size * 1.3,
+  lineHeight,
   tracking = 0,
   align,
   children,
@@ -94,7 +94,7 @@ export function Lettering({
   const style = {
     fontFamily: fonts[font],
     fontSize: size * unit,
-    lineHeight: lineHeight * unit,
+    lineHeight: (lineHeight ?? size * 1.3) * unit,
     letterSpacing: tracking * unit,
     textAlign: align,
     color,

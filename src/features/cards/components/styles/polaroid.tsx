@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { fullDate } from '@/lib/dayLabels';
 import { dotted } from '@/lib/words';
 
+import { Box, Lettering, Picture, type CardStyle } from './parts';
 import { fitCaption } from '../../engine/caption';
 import { windowFor } from '../../engine/card';
 import { cardColors } from '../../tokens';
-import { Box, Lettering, Picture, type CardStyle } from './parts';
 
 /** Warm paper, a deep foot and a caption in blue ink. */
 export const polaroid: CardStyle = ({ picture, caption, day, place }) => {

@@ -8,9 +8,9 @@ import type { Day } from '@/lib/days';
 import type { Size } from '@/lib/geometry';
 import { sizeToFit } from '@/lib/typeFit';
 
+import { Box, Lettering, Picture } from './parts';
 import { CARD_WIDTH, type CardContent } from '../../engine/card';
 import { cardColors } from '../../tokens';
-import { Box, Lettering, Picture } from './parts';
 
 const { postcardPaper: PAPER, blueInk: INK } = cardColors;
 const EDGE = 20;

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { sizeToFit } from '@/lib/typeFit';
 
+import { Box, Lettering, Picture, type CardStyle } from './parts';
+import { AirmailEdge, PostageStamp, Postmark } from './postage';
 import { fitCaption } from '../../engine/caption';
 import { windowFor } from '../../engine/card';
 import { cardColors } from '../../tokens';
-import { Box, Lettering, Picture, type CardStyle } from './parts';
-import { AirmailEdge, PostageStamp, Postmark } from './postage';
 
 const MARGIN = 60;
 const RULE_PITCH = 74;

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Scrim } from '@/components/ui/Scrim';
 import { fonts, spacing, tint } from '@/lib/tokens';
 
-import { mastheadSize } from '../../engine/heroPages';
 import type { LayoutProps } from './layoutProps';
 import { DateRule, DisplayText, PagePhoto, Parallax, Stage, Titling } from './parts';
+import { mastheadSize } from '../../engine/heroPages';
 
 const RULE = tint(0.5);
 

@@ -2,13 +2,13 @@ import type { ComponentType } from 'react';
 
 import type { Tone } from '@/lib/tokens';
 
-import type { HeroPage, LayoutName } from '../../engine/heroPages';
 import { Backdrop } from './Backdrop';
 import { Band } from './Band';
 import { Cover } from './Cover';
 import type { LayoutProps } from './layoutProps';
 import { Masthead } from './Masthead';
 import { Print } from './Print';
+import type { HeroPage, LayoutName } from '../../engine/heroPages';
 
 interface HeroLayout {
   Layout: ComponentType<LayoutProps>;

@@ -16,5 +16,7 @@ export interface LayoutProps extends HeroPage {
   isCurrent: boolean;
   /** How many pages the pager is past this one: -1 to 1 while it is in view. */
   offset: DerivedValue<number>;
+  /** How far down the panel is pulled. */
+  pull: DerivedValue<number>;
   onDisplay(): void;
 }

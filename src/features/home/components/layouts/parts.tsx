@@ -40,10 +40,10 @@ export function Stage({ page, style, children }: PartProps): ReactNode {
   return <View style={[styles.stage, page.frame.stage, style]}>{children}</View>;
 }
 
-/** Eases in as its page arrives. */
-export function Titling({ page: { offset }, style, children }: PartProps): ReactNode {
+/** Eases in as its page arrives, and leaves the photo alone as the panel is pulled away. */
+export function Titling({ page: { offset, pull }, style, children }: PartProps): ReactNode {
   const arrival = useAnimatedStyle(() => ({
-    opacity: 1 - Math.min(1, Math.abs(offset.get()) * 1.4),
+    opacity: 1 - Math.min(1, Math.abs(offset.get()) * 1.4 + pull.get() / TITLE_TRAVEL),
     transform: [{ translateX: offset.get() * -TITLE_TRAVEL }],
   }));
   return (

@@ -4,11 +4,11 @@ import { addDays, monthOf, sameDateIn, yearOf } from '@/lib/days';
 import { shuffled } from '@/lib/random';
 import { countOf } from '@/lib/words';
 
+import { firstThatWorks, type Idea, type SuggestionKind } from './scout';
 import { isInSeason } from '../../engine/occasion';
 import { thisSeasonOnce } from '../../engine/reasons';
 import { seasonTheme } from '../../engine/themes/season';
 import { HALF_WEEK } from '../../engine/tripStory';
-import { firstThatWorks, type Idea, type SuggestionKind } from './scout';
 
 export const suggestThisWeek: SuggestionKind = (scout) => {
   const { today, census } = scout;

@@ -1,7 +1,7 @@
 import { shuffled } from '@/lib/random';
 
-import { yearsOf } from '../../engine/reasons';
 import { firstThatWorks, type Idea, type SuggestionKind } from './scout';
+import { yearsOf } from '../../engine/reasons';
 
 const IDEAS: Idea[] = [
   {

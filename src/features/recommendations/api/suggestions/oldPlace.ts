@@ -3,8 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { yearOf } from '@/lib/days';
 import { weightedOrder } from '@/lib/random';
 
-import { groupTallies } from '../../engine/census';
 import { FEWEST_PHOTOS, firstThatWorks, type SuggestionKind } from './scout';
+import { groupTallies } from '../../engine/census';
 
 const YEARS_AWAY = 3;
 

@@ -30,6 +30,7 @@ export interface Scout extends Occasion {
 
 export interface Find {
   title: Title;
+  place?: Idea['place'];
   reason: string;
   photos: DatedPhoto[];
   covers: DatedPhoto[];
@@ -40,8 +41,15 @@ export type SuggestionKind = (scout: Scout) => Promise<Find | null>;
 export interface Idea {
   title: Title;
   filter: PhotoFilter;
+  /** The place in its title, when its filter also lets in photos from elsewhere. */
+  place?: string | null;
   /** Null drops the idea, for when nothing true can be said of the photos found. */
   reason(photos: DatedPhoto[]): string | null;
+}
+
+/** A card needs one of these for its cover, so a hidden place's name can't come back on it. */
+export function takenAt(place: Idea['place'], photos: DatedPhoto[]): DatedPhoto[] {
+  return place ? photos.filter(({ city, country }) => city === place || country === place) : photos;
 }
 
 export function isFree(scout: Scout, title: Title): boolean {
@@ -68,8 +76,9 @@ export async function firstThatWorks(scout: Scout, ideas: Idea[]): Promise<Find 
   for (const idea of ideas.filter(({ title }) => isFree(scout, title)).slice(0, IDEAS_TO_TRY)) {
     const photos = await gather(scout, idea.filter, MOST_PHOTOS);
     const reason = photos.length >= FEWEST_PHOTOS && idea.reason(photos);
-    const cover = maxBy(shuffled(photos, scout.random), merit);
-    if (reason && cover) return { title: idea.title, reason, photos, covers: [cover] };
+    const cover = maxBy(shuffled(takenAt(idea.place, photos), scout.random), merit);
+    if (reason && cover)
+      return { title: idea.title, place: idea.place, reason, photos, covers: [cover] };
   }
   return null;
 }

@@ -5,9 +5,9 @@ import type { Trip } from '@/features/indexing/engine/trips';
 import { daysBetween, monthOf, type Day } from '@/lib/days';
 import { weightedOrder } from '@/lib/random';
 
+import { firstThatWorks, type Idea, type SuggestionKind } from './scout';
 import { isInSeason } from '../../engine/occasion';
 import { nextAnniversary, tripReason, tripTitle } from '../../engine/tripStory';
-import { firstThatWorks, type Idea, type SuggestionKind } from './scout';
 
 const TOO_RECENT_DAYS = 30;
 /** A trip offered any nearer its anniversary would be resting when that comes. */
@@ -36,10 +36,7 @@ function ideaFor(trip: Trip, today: Day): Idea {
   return {
     title: tripTitle(trip),
     filter: trip.filter,
-    reason(photos) {
-      // With its place hidden, what is left of a trip must not bring the name back.
-      const showsPlace = photos.some(({ city, country }) => [city, country].includes(trip.place));
-      return !trip.place || showsPlace ? tripReason(trip, today) : null;
-    },
+    place: trip.place,
+    reason: () => tripReason(trip, today),
   };
 }

@@ -1,0 +1,4 @@
+declare module '*.webp' {
+  const assetNumber: number;
+  export default assetNumber;
+}
