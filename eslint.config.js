@@ -47,6 +47,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // `tsc` leaves tests out, so nothing else would catch a missing import.
+  { files: TESTS, rules: { 'no-undef': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { drawImages, meanwhile, openApp, pullPanelDown, tap, type } from '@test/app';
+import { drawImages, meanwhile, openApp, pullPanelDown, tap, type, wait } from '@test/app';
 import { KYOTO, photo } from '@test/builders';
 import { rowsOf } from '@test/data';
 import { fails, neverAnswers } from '@test/faults';
