@@ -3,6 +3,9 @@ const NUMBER_WORDS = (
   'Sixteen Seventeen Eighteen Nineteen Twenty'
 ).split(' ');
 
+const NEEDS_ARTICLE =
+  /^(United |(Netherlands|Philippines|Bahamas|Maldives|Seychelles)$)| (Republic|Islands)$/;
+
 const numberFormat = new Intl.NumberFormat('en-US');
 
 /** A headline whose last words, the accent, are set in italics: "Autumn in" "Porto". */
@@ -19,6 +22,11 @@ export function titleText({ lead, accent }: Title): string {
 export function accentLast(text: string, wordCount = 1): Title {
   const words = text.trim().split(/\s+/);
   return { lead: words.slice(0, -wordCount).join(' '), accent: words.slice(-wordCount).join(' ') };
+}
+
+/** "Autumn in" "Porto", but "Autumn in the" "Netherlands". */
+export function withPlace(lead: string, place: string): Title {
+  return { lead: NEEDS_ARTICLE.test(place) ? `${lead} the` : lead, accent: place };
 }
 
 export function formatNumber(count: number): string {

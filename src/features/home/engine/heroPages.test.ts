@@ -63,6 +63,7 @@ test('of neighbors with one layout, every second takes the variant', () => {
 test.each([
   [{ city: 'Naxos', lat: 37 }, 'Summer in Naxos'],
   [{ city: 'Bangkok', lat: 14 }, 'July in Bangkok'],
+  [{ country: 'Netherlands', lat: 52 }, 'Summer in the Netherlands'],
   [{ lat: -34 }, 'July 2021'],
   [{}, 'Summer of 2021'],
 ])('a photo with %j is titled %s', (facts, title) => {

@@ -6,7 +6,7 @@ import { aspectOf, cropShare, MAX_CROP, type Size } from '@/lib/geometry';
 import { seasonTitle, sharesSeasons, timeOfYear, type Hemisphere } from '@/lib/seasons';
 import { spacing } from '@/lib/tokens';
 import { sizeToFit } from '@/lib/typeFit';
-import type { Title } from '@/lib/words';
+import { withPlace, type Title } from '@/lib/words';
 
 const NARROWEST_PRINT = 0.79;
 const LARGEST_MASTHEAD = 86;
@@ -62,7 +62,7 @@ function layoutByShape(photo: DatedPhoto, frame: Size): LayoutName {
 function heroTitle(photo: DatedPhoto, hemisphere: Hemisphere): Title {
   const place = shortPlace(photo);
   const month = monthOf(photo.day);
-  if (place) return { lead: `${timeOfYear(month, photo.lat, hemisphere)} in`, accent: place };
+  if (place) return withPlace(`${timeOfYear(month, photo.lat, hemisphere)} in`, place);
   if (sharesSeasons(photo.lat, hemisphere))
     return seasonTitle(yearOf(photo.day), month, hemisphere);
   return { lead: monthName(month), accent: String(yearOf(photo.day)) };

@@ -1,4 +1,4 @@
-import { minBy, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, minBy, range, sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { isLoved, shapeOf, type Photo } from '@/features/photos/engine/photo';
 import { shuffled, type Random } from '@/lib/random';
@@ -33,10 +33,14 @@ export function drawHero(
   ]);
   if (!lead) return { heroIds: [], leadIds };
 
-  const onePerDay = uniqBy([lead, ...sortBy(photos, ['shownCount'])], (photo) => photo.day);
+  // Among equals, each day gives one photo before any gives two.
+  const byDay = groupBy(
+    uniq([lead, ...sortBy(photos, ['shownCount'])]),
+    (photo) => photo.day ?? '',
+  );
   const followers = sortBy(
     photos.filter((photo) => photo !== lead),
-    ['shownCount', (photo) => !onePerDay.includes(photo)],
+    ['shownCount', (photo) => byDay[photo.day ?? '']?.indexOf(photo)],
   ).slice(0, HERO_SIZE - 1);
 
   const orders = range(ORDERS_TO_TRY).map(() => [lead, ...shuffled(followers, random)]);

@@ -15,8 +15,9 @@ const POINTS = {
   secondhand: -5,
   tiny: -5,
   luck: 1,
-  /** For each photo already picked from the same day, or the same year. */
+  /** For each photo already picked from the same day, month or year. */
   sameDay: -2.5,
+  sameMonth: -0.3,
   sameYear: -0.2,
 };
 const LONG_PAST_DAYS = 730;
@@ -48,6 +49,7 @@ export function pickPhotos(
     picked.push(best.photo);
     for (const entry of pull(waiting, [best])) {
       if (entry.photo.day === best.photo.day) entry.points += POINTS.sameDay;
+      if (entry.photo.day.startsWith(best.photo.day.slice(0, 7))) entry.points += POINTS.sameMonth;
       if (yearOf(entry.photo.day) === yearOf(best.photo.day)) entry.points += POINTS.sameYear;
     }
   }

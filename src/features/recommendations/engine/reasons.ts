@@ -30,8 +30,7 @@ const manyCountries: Reason = (photos, { today }) => {
   const countries = uniq(compact(photos.map((photo) => photo.country)));
   const areAllNamed = photos.every((photo) => photo.lat === null || photo.country);
   if (countries.length < 2 || !areAllNamed) return null;
-  const age = sharedAge(photos, today);
-  return `${spelledOut(countries.length)} countries${age ? `, ${age}` : ` in ${photos.length} photos`}`;
+  return dated(`Taken in ${spelledOut(countries.length).toLowerCase()} countries`, photos, today);
 };
 
 const unseenCount: Reason = (photos) => {
@@ -41,22 +40,17 @@ const unseenCount: Reason = (photos) => {
 
 const spread: Reason = (photos, { today }) => {
   const days = uniq(photos.map((photo) => photo.day)).length;
-  const age = sharedAge(photos, today);
-  if (days === 1) return age && `From one day, ${age}`;
-  const isOneYear = theOnly(photos.map((photo) => yearOf(photo.day))) !== null;
-  const when = isOneYear ? age : yearsOf(photos);
-  return `From ${days} different days${when ? `, ${when}` : ''}`;
+  return dated(days === 1 ? 'From one day' : `From ${days} different days`, photos, today);
 };
 
 /** Why these photos are here today: something particular if there is any, else a plain fact. */
 export function reasonFor(photos: DatedPhoto[], occasion: Occasion): string {
-  const particular = [thisSeasonOnce, thisSeasonOften, manyCountries];
   const reasons = [
-    ...shuffled(particular, occasion.random),
-    ...shuffled([unseenCount, spread], occasion.random),
+    thisSeasonOnce,
+    thisSeasonOften,
+    ...shuffled([unseenCount, manyCountries, spread], occasion.random),
   ];
-  const [reason] = compact(reasons.map((say) => say(photos, occasion)));
-  return reason ?? 'Taken today';
+  return reasons.map((say) => say(photos, occasion)).find(Boolean) ?? '';
 }
 
 /** "2015 to 2026", or "2015" alone. */
@@ -69,8 +63,12 @@ function seasonNumberOf(day: Day): number {
   return seasonNumber(yearOf(day), monthOf(day));
 }
 
-function sharedAge(photos: DatedPhoto[], today: Day): string | null {
-  return theOnly(photos.map((photo) => (photo.day < today ? ageLabel(photo.day, today) : null)));
+/** Adds the age that the photos share, or else their years. */
+function dated(fact: string, photos: DatedPhoto[], today: Day): string {
+  const age = theOnly(photos.map((photo) => ageLabel(photo.day, today)));
+  if (age) return `${fact}, ${age.toLowerCase()}`;
+  const isOneYear = theOnly(photos.map((photo) => yearOf(photo.day))) !== null;
+  return isOneYear ? fact : `${fact}, ${yearsOf(photos)}`;
 }
 
 function theOnly<Value>(values: Value[]): Value | null {

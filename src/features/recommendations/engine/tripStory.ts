@@ -1,7 +1,7 @@
 import type { Trip } from '@/features/indexing/engine/trips';
 import { ageLabel, monthAndYear, spanLabel } from '@/lib/dayLabels';
 import { addDays, daysBetween, sameDateIn, yearOf, type Day, type DaySpan } from '@/lib/days';
-import { accentLast, countOf, dotted, spelledOut, type Title } from '@/lib/words';
+import { accentLast, countOf, dotted, spelledOut, withPlace, type Title } from '@/lib/words';
 
 /** "This week" reaches this many days to either side of today. */
 export const HALF_WEEK = 3;
@@ -24,9 +24,7 @@ export function nextAnniversary({ firstDay, lastDay }: DaySpan, today: Day): Ann
 
 /** "Six days in Innsbruck", or without a name its dates. */
 export function tripTitle(trip: Trip): Title {
-  return trip.place
-    ? { lead: `${lengthOf(trip)} in`, accent: trip.place }
-    : accentLast(spanLabel(trip));
+  return trip.place ? withPlace(`${lengthOf(trip)} in`, trip.place) : accentLast(spanLabel(trip));
 }
 
 export function tripReason(trip: Trip, today: Day): string {

@@ -4,29 +4,31 @@ import { yearOf } from '@/lib/days';
 import { weightedOrder } from '@/lib/random';
 
 import { FEWEST_PHOTOS, firstThatWorks, type SuggestionKind } from './scout';
-import { groupTallies } from '../../engine/census';
+import { groupTallies, type Tally } from '../../engine/census';
 
 const YEARS_AWAY = 3;
 
-/** A city that has not been photographed for years. */
+/** A city that has not been photographed for years, and that Home isn't already about today. */
 export const suggestOldPlace: SuggestionKind = (scout) => {
-  const ideas = groupTallies(scout.census, (tally) => tally.placeId).flatMap(
-    ({ sample, tallies }) => {
-      const lastYear = Math.max(...tallies.map((tally) => tally.year));
-      const moments = sumBy(tallies, (tally) => tally.moments);
-      const isLongAgo = yearOf(scout.today) - lastYear >= YEARS_AWAY;
-      if (!sample.city || sample.placeId === null || !isLongAgo || moments < FEWEST_PHOTOS)
-        return [];
-      return {
-        title: { lead: 'Back to', accent: sample.city },
-        filter: { placeIds: [sample.placeId] },
-        reason: () => `Last photographed in ${lastYear}`,
-        moments,
-      };
-    },
+  const places = weightedOrder(
+    groupTallies(scout.census, (tally) => tally.placeId),
+    ({ tallies }) => Math.sqrt(momentsIn(tallies)),
+    scout.random,
   );
-  return firstThatWorks(
-    scout,
-    weightedOrder(ideas, ({ moments }) => Math.sqrt(moments), scout.random),
-  );
+  const ideas = places.flatMap(({ sample: { city, placeId }, tallies }) => {
+    const lastYear = Math.max(...tallies.map((tally) => tally.year));
+    if (!city || placeId === null || yearOf(scout.today) - lastYear < YEARS_AWAY) return [];
+    const taken = scout.takenPhotos.filter((photo) => photo.placeId === placeId).length;
+    if (taken >= FEWEST_PHOTOS || momentsIn(tallies) - taken < FEWEST_PHOTOS) return [];
+    return {
+      title: { lead: 'Back to', accent: city },
+      filter: { placeIds: [placeId] },
+      reason: () => `Last photographed in ${lastYear}`,
+    };
+  });
+  return firstThatWorks(scout, ideas);
 };
+
+function momentsIn(tallies: Tally[]): number {
+  return sumBy(tallies, (tally) => tally.moments);
+}

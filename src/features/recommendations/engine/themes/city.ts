@@ -1,4 +1,5 @@
 import { seasonMonths, sharesSeasons, timeOfYear } from '@/lib/seasons';
+import { withPlace } from '@/lib/words';
 
 import { groupTallies, type Tally } from '../census';
 import type { Theme } from './subject';
@@ -12,7 +13,7 @@ export const cityTheme: Theme = (census, { hemisphere }) =>
     const placeIds = [place.placeId];
     const timeOf = ({ month, lat }: Tally): string => timeOfYear(month, lat, hemisphere);
     const narrower = groupTallies(tallies, timeOf).map(({ sample, tallies: someTallies }) => ({
-      title: { lead: `${timeOf(sample)} in`, accent: name },
+      title: withPlace(`${timeOf(sample)} in`, name),
       filter: sharesSeasons(sample.lat, hemisphere)
         ? { placeIds, months: seasonMonths(sample.month), seasonsOf: hemisphere }
         : { placeIds, months: [sample.month] },
