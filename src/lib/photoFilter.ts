@@ -8,6 +8,7 @@ export type PhotoKind =
   | 'panorama'
   | 'favorite'
   | 'screenshot'
+  | 'located'
   | 'unlocated'
   | 'burst'
   | 'bestShot';

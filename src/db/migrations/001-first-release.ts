@@ -51,9 +51,12 @@ CREATE INDEX PhotosByDay ON PhotoIndex (day, createdAt);
 CREATE INDEX PhotosByInstant ON PhotoIndex (createdAt) WHERE NOT standsAlone;
 CREATE INDEX PhotosByBurst ON PhotoIndex (burstId) WHERE burstId IS NOT NULL;
 CREATE INDEX PhotosToLocate ON PhotoIndex (id) WHERE NOT isLocationRead;
--- Answers counts by month, year and place without touching the table.
-CREATE INDEX PhotosByMonth ON PhotoIndex
-  (month, year, cellId, visibility, isMarked, orientation, isBestShot, isSorted, surfacedOn);
+-- These two answer counts by month, year and place without touching the table.
+CREATE INDEX PhotosByMonth ON PhotoIndex (
+  month, year, cellId, visibility, isMarked, orientation, isScreenshot, isBestShot, isSorted,
+  surfacedOn);
+CREATE INDEX PhotosByCell ON PhotoIndex (cellId, month, visibility, isMarked, orientation, year)
+  WHERE cellId IS NOT NULL;
 
 CREATE TABLE Album (
   albumId TEXT PRIMARY KEY,

@@ -13,6 +13,7 @@ const KINDS: Record<PhotoKind, Sql> = {
   panorama: sql`p.height > 0 AND p.width >= p.height * ${PANORAMA_ASPECT}`,
   favorite: sql`p.id IN (SELECT id FROM Favorite CROSS JOIN PhotoIndex USING (assetId) WHERE isFavorite)`,
   screenshot: sql`p.isScreenshot`,
+  located: sql`p.cellId IS NOT NULL`,
   unlocated: sql`p.cellId IS NULL`,
   burst: sql`p.burstId IS NOT NULL`,
   bestShot: sql`p.isBestShot`,

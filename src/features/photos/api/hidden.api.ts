@@ -7,7 +7,7 @@ import type { Uses } from '@/services/services';
 
 import { matches, withIds } from './filter.sql';
 import { refreshStanding } from './standing.api';
-import { HIDDEN_NOW, HIDDEN_PLACE_DEGREES } from './visibility.sql';
+import { HIDDEN_NOW, IS_AT_HIDDEN_PLACE } from './visibility.sql';
 
 export type ThingToHide = { label: string } & (
   | { kind: 'photo'; assetIds: string[] }
@@ -69,7 +69,9 @@ function storedForm(thing: ThingToHide): { columns: Sql; values: Sql; scope: Sql
       return {
         columns: sql`lat, lon, lonScale`,
         values: sql`${thing.lat}, ${thing.lon}, ${Math.cos((thing.lat * Math.PI) / 180)}`,
-        scope: sql`abs(p.lat - ${thing.lat}) <= ${HIDDEN_PLACE_DEGREES}`,
+        scope: sql`
+          p.cellId IN (SELECT id FROM ReverseGeoCache WHERE abs(lat - ${thing.lat}) < 1)
+          AND ${IS_AT_HIDDEN_PLACE}`,
       };
   }
 }

@@ -14,7 +14,7 @@ const UNDATED = raw('4');
 const ANYWHERE = raw('5');
 
 /** About 15 km. */
-export const HIDDEN_PLACE_DEGREES = 15 / 111;
+const HIDDEN_PLACE_DEGREES = 15 / 111;
 
 const IS_IN_EXCLUDED_ALBUM = sql`EXISTS (
   SELECT 1 FROM AlbumPhoto
@@ -25,14 +25,16 @@ const IS_IN_EXCLUDED_ALBUM = sql`EXISTS (
 const DEGREES_NORTH = sql`(p.lat - Hidden.lat)`;
 const DEGREES_EAST = sql`(180 - abs(180 - abs(p.lon - Hidden.lon))) * Hidden.lonScale`;
 
+export const IS_AT_HIDDEN_PLACE = sql`EXISTS (
+  SELECT 1 FROM Hidden
+  WHERE kind = 'place'
+    AND ${DEGREES_NORTH} * ${DEGREES_NORTH} + ${DEGREES_EAST} * ${DEGREES_EAST}
+      <= ${HIDDEN_PLACE_DEGREES ** 2})`;
+
 const IS_HIDDEN = sql`
   p.assetId IN (SELECT value FROM Hidden, json_each(assetIds) WHERE kind = 'photo')
   OR EXISTS (SELECT 1 FROM Hidden WHERE kind = 'days' AND p.day BETWEEN firstDay AND lastDay)
-  OR EXISTS (
-    SELECT 1 FROM Hidden
-    WHERE kind = 'place'
-      AND ${DEGREES_NORTH} * ${DEGREES_NORTH} + ${DEGREES_EAST} * ${DEGREES_EAST}
-        <= ${HIDDEN_PLACE_DEGREES ** 2})`;
+  OR ${IS_AT_HIDDEN_PLACE}`;
 
 /** The one rule for where `PhotoIndex p` may appear. Its result is kept in `p.visibility`. */
 export const VISIBILITY_RULE = sql`CASE

@@ -39,7 +39,7 @@ export async function readShelves(reader: Reader): Promise<Shelves> {
   const places = await reader.all<PlaceCount>(sql`
     SELECT Place.*, count, ${COVER_ID} FROM (
       SELECT placeId, sum(count) AS count, min(coverRow) AS coverRow
-      FROM (${countedBy('month, year, cellId')}) JOIN ReverseGeoCache cell ON cell.id = cellId
+      FROM (${countedBy('cellId', { kinds: ['located'] })}) JOIN ReverseGeoCache cell ON cell.id = cellId
       GROUP BY placeId)
     JOIN Place ON Place.id = placeId`);
   const years = await reader.all<Shelf & { year: number }>(sql`
