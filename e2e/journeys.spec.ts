@@ -83,3 +83,13 @@ test('a shared card is 1080 pixels wide', async ({ page }) => {
   await tap(page, 'Share');
   await expect(page.getByAltText('The exported file')).toHaveJSProperty('naturalWidth', 1080);
 });
+
+test.describe('with Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the panel opens the viewer and comes back', async ({ page }) => {
+    await swipe(page, [120, 625], [120, 780]);
+    await tap(page, 'Close');
+    await expect(page.getByText('On this day')).toBeInViewport();
+  });
+});

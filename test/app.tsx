@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -108,7 +109,7 @@ export async function tap(name: string | RegExp, role = 'button') {
 }
 
 export function openTab(name: string) {
-  return tap(new RegExp(`^${name}`), 'tab');
+  return tap(new RegExp(`^${name}(,|$)`), Platform.select({ ios: 'button', android: 'tab' }));
 }
 
 export async function type(label: string, text: string) {

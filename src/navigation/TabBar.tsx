@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -20,6 +20,8 @@ const ICONS = {
   Review: 'trash',
   Settings: 'settings',
 } as const;
+/** VoiceOver has no word for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const LARGEST_BADGE = 999;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -70,7 +72,7 @@ function Tab({ name, isCurrent, count, onPress }: TabProps): ReactNode {
   const palette = usePalette();
   return (
     <Tappable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={count > 0 ? `${name}, ${countOf(count, 'photo')}` : name}
       aria-selected={isCurrent}
       onPress={onPress}

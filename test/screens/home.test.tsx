@@ -171,6 +171,22 @@ test('closing the viewer leaves the hero on the photo last viewed', async () => 
   expect(photoIn('hero')).toBe(viewed);
 });
 
+test('the viewer closes only once its pages are at rest', async () => {
+  const report = (pageScrollState) =>
+    meanwhile(() =>
+      fireEvent(screen.getByTestId('viewer'), 'pageScrollStateChanged', {
+        nativeEvent: { pageScrollState },
+      }),
+    );
+  await openApp(daily('a', 3));
+  await pullPanelDown();
+  await report('dragging');
+  await tap('Close');
+  expect(screen.getByTestId('viewer')).toBeOnTheScreen();
+  await report('idle');
+  expect(screen.queryByTestId('viewer')).toBeNull();
+});
+
 test('a screen reader can open the viewer and turn its pages', async () => {
   await openApp(daily('a', 3));
   await speak(/^Featured photo/, 'View full screen');

@@ -77,6 +77,6 @@ test.each(['tideline://photo/gone', 'tideline://photo/%E0%A4%A'])(
   async (link) => {
     const device = await openSetup(TWO_PLACES);
     await meanwhile(() => device.links.receive(link));
-    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Home')).toBeSelected();
   },
 );

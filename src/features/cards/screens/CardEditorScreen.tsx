@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { noop, union } from 'es-toolkit';
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { usePhoto } from '@/features/photos/api/photos.queries';
 import { AbsentPhoto } from '@/features/photos/components/AbsentPhoto';
 import type { Photo } from '@/features/photos/engine/photo';
-import { useProGate } from '@/features/pro/api/pro.queries';
+import { useIsUnlocked, useProGate } from '@/features/pro/api/pro.queries';
 import type { StackProps } from '@/lib/routes';
 import { SECOND } from '@/lib/time';
 import { colors, spacing } from '@/lib/tokens';
@@ -51,6 +51,7 @@ function Editor({ photo }: { photo: Photo }): ReactNode {
   const card = useRef<View>(null);
   const exporting = useExportCard(({ caption }) => setExportedCaption(caption));
   const gate = useProGate();
+  const isUnlocked = useIsUnlocked();
 
   const content = cardContent(photo, draft);
   const swatchContent = useDeferredValue(content);
@@ -67,8 +68,10 @@ function Editor({ photo }: { photo: Photo }): ReactNode {
   }
 
   function exportTo(destination: CardOrder['destination']): void {
+    // Not resumed after a purchase: iOS drops a share sheet that opens while the Paywall closes.
+    if (!isUnlocked) return gate(noop);
     const view = card.current;
-    if (view) gate(() => exporting.run({ destination, draft, view, height: layout.height }));
+    if (view) exporting.run({ destination, draft, view, height: layout.height });
   }
 
   return (

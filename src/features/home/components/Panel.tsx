@@ -71,7 +71,7 @@ export function Panel({
     },
   );
 
-  function handleRelease(_from: number, to: number): void {
+  function handleRelease(to: number): void {
     onOpenChange(to === OPEN);
     if (to === RESTING) scroller.current?.scrollTo({ y: 0 });
     if (to !== PULLED_AWAY) return;
@@ -94,7 +94,9 @@ export function Panel({
         animationConfigs={SHEET_SPRING}
         activeOffsetY={[-8, 8]}
         failOffsetX={[-12, 12]}
-        onAnimate={handleRelease}
+        onAnimate={(_from, to) => handleRelease(to)}
+        // With Reduce Motion the sheet arrives at once, and skips `onAnimate`.
+        onChange={handleRelease}
         handleComponent={null}
         backgroundComponent={Paper}
       >

@@ -57,7 +57,10 @@ export function IndexingScreen(): ReactNode {
         </Text>
         <Text variant="screenTitle" style={styles.figure}>
           {formatNumber(done)}
-          <Text color="secondary"> / {formatNumber(total)}</Text>
+          <Text color="secondary" style={styles.total}>
+            {' '}
+            / {formatNumber(total)}
+          </Text>
         </Text>
         <ProgressBar done={done} total={total} />
       </View>
@@ -73,5 +76,7 @@ export function IndexingScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { flexGrow: 1, paddingVertical: spacing.lg, justifyContent: 'center', gap: 6 },
+  // On Android the last line height in a line is the line's.
+  total: { lineHeight: 40 },
   figure: { marginTop: spacing.sm, fontSize: 32, lineHeight: 40, fontVariant: ['tabular-nums'] },
 });

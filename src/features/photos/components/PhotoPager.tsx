@@ -41,9 +41,11 @@ function Stretch({
   const [initialPage] = useState(page);
   const pager = useRef<PagerHandle>(null);
   const pageInView = useRef(page);
-  const { position } = pagerProps;
+  const { position, onMovingChange } = pagerProps;
 
   useEffect(() => position?.set(initialPage), [position, initialPage]);
+  // A pager that is replaced in mid-slide never says that it has come to rest.
+  useEffect(() => () => onMovingChange?.(false), [onMovingChange]);
 
   useEffect(() => {
     if (pageInView.current === page) return;

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscButton } from '@/components/ui/DiscButton';
@@ -42,7 +42,10 @@ export function PaywallScreen({ navigation }: StackProps<'Paywall'>): ReactNode 
   const [receipt, setReceipt] = useState<Receipt>();
 
   const checkout = useCheckout((newReceipt) => {
-    if (newReceipt.kind !== 'success') return setReceipt(newReceipt);
+    if (newReceipt.kind !== 'success') {
+      AccessibilityInfo.announceForAccessibility(newReceipt.message);
+      return setReceipt(newReceipt);
+    }
     if (!membership.store.getState().entitlement.alsoSubscribed)
       return showToast('success', newReceipt.message);
     showToast('note', 'Lifetime is yours. Cancel your quarterly subscription, or it will renew.', {

@@ -40,8 +40,8 @@ export function Results({ question, filter, onClear }: Props): ReactNode {
   }
   return (
     <>
-      <View style={styles.summary}>
-        <Text aria-live="polite" variant="small" color="secondary" confined style={styles.count}>
+      <View aria-live="polite" style={styles.summary}>
+        <Text variant="small" color="secondary" confined style={styles.count}>
           <Text variant="smallStrong" confined>
             {countOf(query.data.total, 'photo')}
           </Text>{' '}

@@ -60,7 +60,11 @@ export function ZoomablePhoto({
       >
         <View>
           <LargePhoto assetId={assetId} isCurrent={isCurrent} style={fitWithin(photo, frame)} />
-          {isZoomed && <PhotoImage assetId={assetId} style={styles.sharpCopy} />}
+          {isZoomed && (
+            <View style={styles.sharpCopy}>
+              <PhotoImage assetId={assetId} />
+            </View>
+          )}
         </View>
       </ResumableZoom>
     </View>

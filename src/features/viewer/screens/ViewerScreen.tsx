@@ -17,6 +17,7 @@ import { useRemainingIds } from '../api/viewer.queries';
 import { DragToClose } from '../components/DragToClose';
 import { ViewerFooter, ViewerHeader } from '../components/ViewerOverlay';
 import { ZoomablePhoto } from '../components/ZoomablePhoto';
+import { useHeldExit } from '../hooks/useHeldExit';
 
 export function ViewerScreen({ navigation, route }: StackProps<'Viewer'>): ReactNode {
   const { startId, isReview = false } = route.params;
@@ -28,7 +29,10 @@ export function ViewerScreen({ navigation, route }: StackProps<'Viewer'>): React
   const isZoomed = zoomedId === currentId;
   const isFocused = useIsFocused();
 
-  useRecordShown(currentId);
+  const [isTurning, setIsTurning] = useState(false);
+  // Android crashes when a screen is removed while its pager is still sliding.
+  useHeldExit(isTurning);
+  useRecordShown(isTurning ? undefined : currentId);
   useEffect(() => {
     if (currentId) useViewing.setState({ assetId: currentId });
     else if (isFocused) navigation.goBack();
@@ -59,6 +63,7 @@ export function ViewerScreen({ navigation, route }: StackProps<'Viewer'>): React
             assetIds={assetIds}
             index={index}
             onTurn={turnTo}
+            onMovingChange={setIsTurning}
             scrollEnabled={!isZoomed}
             renderPage={(assetId, number) => (
               <ZoomablePhoto

@@ -18,6 +18,8 @@ export function useWidgetLinks(): void {
       if (!url || !isPhotoLink(url)) return;
       const assetId = assetIdInLink(url);
       if (assetId && (await countPhotos(db, visibleOn('widget', { assetIds: [assetId] }))) > 0) {
+        // On iOS, a screen pushed over a modal one would become a sheet.
+        navigation.popTo('Tabs');
         navigation.navigate('Detail', { assetId });
       } else {
         navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { PhotoImage } from '@/features/photos/components/PhotoImage';
 import { fitWithin } from '@/lib/geometry';
 import { fonts, radii, shade, spacing } from '@/lib/tokens';
 import { sizeToFit } from '@/lib/typeFit';
-import { dotted, titleText } from '@/lib/words';
+import { titleText } from '@/lib/words';
 
 import type { LayoutProps } from './layoutProps';
-import { DisplayText, PagePhoto, Parallax, Stage, Titling } from './parts';
+import { DateLine, DisplayText, PagePhoto, Parallax, Stage, Titling } from './parts';
 
 /** The whole photo over its own blur. The variant has the title above and a wider photo. */
 export function Backdrop(page: LayoutProps): ReactNode {
@@ -43,9 +42,7 @@ export function Backdrop(page: LayoutProps): ReactNode {
               {title.accent}
             </DisplayText>
           </DisplayText>
-          <Text variant="smallMedium" confined>
-            {dotted(page.date, page.age)}
-          </Text>
+          <DateLine page={page} />
         </Titling>
       </Stage>
     </>

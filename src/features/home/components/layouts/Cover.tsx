@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scrim } from '@/components/ui/Scrim';
-import { Text } from '@/components/ui/Text';
 import { fonts, spacing } from '@/lib/tokens';
 import { sizeToFit } from '@/lib/typeFit';
-import { dotted } from '@/lib/words';
 
 import type { LayoutProps } from './layoutProps';
-import { DisplayText, PagePhoto, Parallax, Stage, Titling } from './parts';
+import { DateLine, DisplayText, PagePhoto, Parallax, Stage, Titling } from './parts';
 
 /** Full bleed, with the title at the foot. */
 export function Cover(page: LayoutProps): ReactNode {
@@ -30,9 +28,7 @@ export function Cover(page: LayoutProps): ReactNode {
           <DisplayText font={fonts.serifItalic} size={accentSize} lineHeight={1.25}>
             {title.accent}
           </DisplayText>
-          <Text variant="smallMedium" confined>
-            {dotted(page.date, page.age)}
-          </Text>
+          <DateLine page={page} />
         </Titling>
       </Stage>
     </>

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { fitWithin } from '@/lib/geometry';
 import { colors, fonts, shade, spacing } from '@/lib/tokens';
 import { sizeToFit } from '@/lib/typeFit';
-import { dotted, titleText } from '@/lib/words';
+import { titleText } from '@/lib/words';
 
 import type { LayoutProps } from './layoutProps';
-import { DisplayText, PagePhoto, Stage, Titling } from './parts';
+import { DateLine, DisplayText, PagePhoto, Stage, Titling } from './parts';
 
 const FRAME_WIDTH = 6;
 const LABEL_ROOM = 110;
@@ -41,9 +40,7 @@ export function Print(page: LayoutProps): ReactNode {
           <DisplayText font={fonts.monoMedium} size={size} lineHeight={1.35}>
             {titleText(title)}
           </DisplayText>
-          <Text variant="caption" confined style={styles.date}>
-            {dotted(page.date, page.age)}
-          </Text>
+          <DateLine page={page} textStyle={styles.date} />
         </Titling>
       </Stage>
     </>
@@ -55,5 +52,5 @@ const styles = StyleSheet.create({
   mat: { backgroundColor: colors.white, boxShadow: `0 14px 24px ${shade(0.22)}` },
   framed: { borderWidth: FRAME_WIDTH, borderColor: colors.ink },
   centered: { alignItems: 'center' },
-  date: { marginTop: spacing.xs, fontFamily: fonts.mono, opacity: 0.7 },
+  date: { marginTop: spacing.xs, fontFamily: fonts.mono, fontSize: 13, opacity: 0.7 },
 });

@@ -6,6 +6,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { Text } from '@/components/ui/Text';
 import { LargePhoto } from '@/features/photos/components/LargePhoto';
 import { spacing } from '@/lib/tokens';
+import { dotted } from '@/lib/words';
 
 import type { LayoutProps } from './layoutProps';
 
@@ -74,6 +75,20 @@ export function DisplayText({
       style={[{ fontFamily: font, fontSize: size, lineHeight: size * lineHeight }, style]}
     >
       {children}
+    </Text>
+  );
+}
+
+export function DateLine({
+  page,
+  textStyle,
+}: {
+  page: LayoutProps;
+  textStyle?: TextStyle;
+}): ReactNode {
+  return (
+    <Text variant="smallMedium" confined style={textStyle}>
+      {dotted(page.date, page.age)}
     </Text>
   );
 }
