@@ -1,9 +1,11 @@
 import { Mutex } from 'async-mutex';
 import pTimeout from 'p-timeout';
 
-import { SECOND } from './time';
+import { MINUTE, SECOND } from './time';
 
 const PATIENCE = 30 * SECOND;
+/** For an answer that waits on the user, who may have to sign in or think it over. */
+export const PROMPT_PATIENCE = 5 * MINUTE;
 
 /** Rejects when a service takes so long that it is unlikely ever to answer. */
 export function inTime<Result>(answer: Promise<Result>, milliseconds = PATIENCE): Promise<Result> {

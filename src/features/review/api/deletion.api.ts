@@ -6,8 +6,10 @@ import { listOf } from '@/db/query';
 import { hasFullAccess } from '@/features/indexing/api/access.api';
 import { putOutOfReach, removeRows } from '@/features/indexing/api/photoRows.api';
 import { dropMarks, updateMarks } from '@/features/photos/api/marks.api';
+import { keepListedIds } from '@/features/photos/api/photos.api';
+import { IN_REVIEW } from '@/features/photos/api/visibility.sql';
 import { assetIdsOf } from '@/features/photos/engine/photo';
-import { inTime } from '@/lib/async';
+import { inTime, PROMPT_PATIENCE } from '@/lib/async';
 import type { Fingerprint, PhotoLibrary } from '@/services/photoLibrary';
 import type { Uses } from '@/services/services';
 
@@ -47,17 +49,20 @@ export async function deleteMarked(
     outcome.changed += changed.length;
     outcome.alreadyGone += alreadyGone.length;
     outcome.failed += marked.length - same.length - changed.length - alreadyGone.length;
-    if (same.length === 0) continue;
 
+    // Inspecting takes a while, and Undo in Drift may have taken a mark back since.
+    const sentIds = await keepListedIds(db, assetIdsOf(same), IN_REVIEW);
+    if (sentIds.length === 0) continue;
     const answer = await lifecycle
-      .duringPrompt(() => library.moveToTrash(assetIdsOf(same)))
+      .duringPrompt(() => inTime(library.moveToTrash(sentIds), PROMPT_PATIENCE))
       .catch(() => 'failed');
     if (answer === 'cancelled') break;
 
-    const { gone: deleted } = await inspect(library, same);
+    const sent = same.filter(({ assetId }) => sentIds.includes(assetId));
+    const { gone: deleted } = await inspect(library, sent);
     await recordDeleted(services, deleted);
     outcome.deleted += deleted.length;
-    outcome.failed += same.length - deleted.length;
+    outcome.failed += sent.length - deleted.length;
     if (answer === 'failed') break;
   }
   return outcome;

@@ -5,6 +5,7 @@ import { fails, killAfter, statementsOf } from '@test/faults';
 import { indexedPhone, rescan } from '@test/phone';
 import { noop } from 'es-toolkit';
 
+import { dropMarks } from '@/features/photos/api/marks.api';
 import { assetIdsOf } from '@/features/photos/engine/photo';
 
 import { deleteMarked } from './deletion.api';
@@ -110,4 +111,15 @@ test('after a kill at any statement, what is pending is what the library still h
   expect(pending).toEqual(
     phones.map(({ library }) => ['a1', 'a2'].filter((id) => library.has(id)).length),
   );
+});
+
+test('a mark taken back while photos are being checked saves its photo', async () => {
+  const phone = await phoneWithMarks(2);
+  const { db, library } = phone;
+  jest.spyOn(library, 'getFingerprint').mockImplementationOnce(async (assetId) => {
+    await db.write((tx) => dropMarks(tx, ['a1']));
+    return library.getFingerprint(assetId);
+  });
+  await deleteAll(phone);
+  expect([library.has('a1'), library.has('a2')]).toEqual([true, false]);
 });
