@@ -21,9 +21,11 @@ import { ROUND_SIZE, type Decision } from '../engine/actions';
 
 export const SUITS_ANY_DECK = sql`(${SUITS.drift} OR ${SUITS.screenshotDeck})`;
 
-/** Undo passes over photos that have since been deleted or put out of sight. */
+/** Undo passes over photos that have since been deleted, put out of sight or marked elsewhere. */
 const CAN_BE_UNDONE = sql`EXISTS (
-  SELECT 1 FROM PhotoIndex p WHERE p.assetId = DriftAction.assetId AND ${SUITS_ANY_DECK})`;
+  SELECT 1 FROM PhotoIndex p
+  WHERE p.assetId = DriftAction.assetId AND ${SUITS_ANY_DECK}
+    AND (action = 'markDelete' OR NOT p.isMarked))`;
 
 export interface DayTally {
   sorted: number;

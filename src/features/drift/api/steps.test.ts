@@ -89,16 +89,16 @@ test('any run of actions, all undone, leaves the user’s data as it was', () =>
     async (assets, steps) => {
       const phone = await indexedPhone(assets);
       await favorite(phone, 'p0', 'p1');
-      await mark(phone, 'p1', 'p2');
+      await mark(phone, 'p2');
       await phone.db.write((tx) => updateMarks(tx, ['p2'], { state: 'restored' }));
       const before = await readAll(phone);
 
       for (const picks of steps) {
         phone.clock.advance(SECOND);
-        const decisions = picks.map(({ pick, action }) => ({
-          assetId: `p${pick % assets.length}`,
-          action,
-        }));
+        const inDrift = await idsOn(phone, 'drift');
+        const decisions = picks
+          .map(({ pick, action }) => ({ assetId: `p${pick % assets.length}`, action }))
+          .filter(({ assetId }) => inDrift.includes(assetId));
         await recordStep(
           phone,
           uniqBy(decisions, ({ assetId }) => assetId),
@@ -110,4 +110,11 @@ test('any run of actions, all undone, leaves the user’s data as it was', () =>
     },
   );
   return fc.assert(property, SEEDED);
+});
+
+test('undo passes over a photo that has since been marked elsewhere', async () => {
+  const phone = await indexedPhone(daily('a', 1));
+  await step(phone, 'a1', 'favorite');
+  await mark(phone, 'a1');
+  expect(await undoStep(phone)).toEqual([]);
 });

@@ -166,3 +166,27 @@ test('a photo marked elsewhere leaves the cards already dealt', async () => {
   await drift.refresh();
   expect(assetIdsOf(drift.state().cards)).toEqual(['a2']);
 });
+
+test('a new day deals afresh, and ends yesterday’s summary', async () => {
+  const phone = await indexedPhone([
+    ...series('7th', 30, '2020-01-07', MINUTE),
+    photo('8th', '2020-01-08'),
+  ]);
+  const drift = await sitDown(phone, { name: 'onThisDay' });
+  await Promise.all(range(20).map(() => drift.act('keep')));
+  phone.clock.advance(DAY);
+  await drift.refresh();
+  expect(drift.state()).toMatchObject({ cards: [{ assetId: '8th' }], isRoundOver: false });
+});
+
+test('a hand for a deck that has been left is dropped', async () => {
+  const phone = await indexedPhone(daily('a', 3));
+  const drift = await sitDown(phone);
+  // Dealing is the first thing to draw a random number.
+  jest.spyOn(phone, 'random').mockImplementationOnce(() => {
+    void drift.openDeck({ name: 'screenshots' });
+    return 0.5;
+  });
+  await drift.openDeck(DEFAULT_DECK);
+  expect(drift.state().cards).toEqual([]);
+});

@@ -85,9 +85,10 @@ export function createSession(
     replaySkipsUntil: 0,
   }));
   const { getState, setState } = store;
+  let dealtOn = todayOn(clock);
 
   const readCards = (assetIds: string[]): Promise<Photo[]> =>
-    readListedPhotos(db, assetIds, sql`${SUITS_ANY_DECK} AND NOT p.isMarked`);
+    readListedPhotos(db, assetIds, sql`${SUITS_ANY_DECK} AND NOT p.isSorted`);
 
   /** Runs a job in its turn, then tops up the cards. */
   function enqueue(job: () => Promise<void>): Promise<void> {
@@ -182,6 +183,8 @@ export function createSession(
 
     refresh: () =>
       enqueue(async () => {
+        if (dealtOn !== todayOn(clock)) setState({ cards: [], isRoundOver: false });
+        dealtOn = todayOn(clock);
         const current = await readCards(assetIdsOf(getState().cards));
         setState(({ cards }) => ({ cards: inOrderOf(assetIdsOf(cards), current) }));
         await recount();

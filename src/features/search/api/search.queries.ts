@@ -15,7 +15,7 @@ export function useVocabulary(hemisphere: Hemisphere): UseQueryResult<Vocabulary
     queryFn: () => readVocabulary(db, hemisphere),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
-    meta: { reads: ['photos'] },
+    meta: { reads: ['photos', 'names'] },
   });
 }
 

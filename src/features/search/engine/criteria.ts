@@ -5,6 +5,7 @@ import type { SearchChips } from '@/lib/routes';
 import { monthsOf, type Hemisphere } from '@/lib/seasons';
 
 import { keywordFilter, type Vocabulary } from './vocabulary';
+import { typedWords } from './words';
 
 export const LONGEST_QUERY = 200;
 
@@ -39,4 +40,10 @@ export function searchFilter(
     years: years && range(years.from, years.to + 1),
     kinds: orientation && [orientation],
   };
+}
+
+/** Drift deals screenshots only when a deck asks for them outright, and a word may also be an album. */
+export function deckFilter({ text }: Criteria, results: PhotoFilter): PhotoFilter {
+  const wantsScreenshots = typedWords(text).some((word) => word.startsWith('screensh'));
+  return wantsScreenshots ? { allOf: [results, { kinds: ['screenshot'] }] } : results;
 }

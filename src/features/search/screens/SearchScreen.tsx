@@ -19,6 +19,7 @@ import { CHIP_NAMES, ChipSheet } from '../components/ChipSheet';
 import { Results } from '../components/Results';
 import {
   chipLabels,
+  deckFilter,
   describeCriteria,
   LONGEST_QUERY,
   searchFilter,
@@ -81,7 +82,9 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
             filter && (
               <TextButton
                 label="Sort in Drift"
-                onPress={() => sortInDrift({ title: question, filter })}
+                onPress={() =>
+                  sortInDrift({ title: question, filter: deckFilter(criteria, filter) })
+                }
               />
             )
           }
