@@ -4,7 +4,7 @@ import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
  * What a write can change. A query names the topics that it reads and a mutation those that it
  * writes, so features keep each other fresh without knowing each other's keys.
  */
-export type Topic = 'photos' | 'marks' | 'favorites' | 'drift' | 'hero' | 'settings';
+export type Topic = 'photos' | 'names' | 'marks' | 'favorites' | 'drift' | 'hero' | 'settings';
 
 /** All that decides whether a photo may appear. */
 export const VISIBILITY_TOPICS: Topic[] = ['photos', 'marks'];

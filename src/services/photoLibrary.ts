@@ -50,7 +50,7 @@ export interface PhotoLibrary {
   listAlbumAssetIds(albumId: string): Promise<string[]>;
   /** False while the system blanks the locations of photos. */
   canReadLocations(): Promise<boolean>;
-  /** One native call a photo, and on Android one opened file. */
+  /** One native call a photo, and on Android one opened file. It may be (0, 0) or nonsense. */
   getLocation(assetId: string): Promise<Coordinates | null>;
   /** Null only when the library says that there is no such photo. Any other failure throws. */
   getFingerprint(assetId: string): Promise<Fingerprint | null>;

@@ -91,11 +91,16 @@ test.each(['Keep', 'Favorite'])('%s makes neither Home nor Search read again', a
   expect(statements.join()).not.toMatch(/DailyCollection|coverRow/);
 });
 
-test('twenty cards bring a summary, and one tap goes on', async () => {
+test('twenty cards bring a summary', async () => {
   await openDrift(daily('a', 40));
   await tapQuickly('Skip', 2);
   await tapQuickly('Keep', 18);
   expect(screen.getByText('Eighteen photos, sorted')).toBeOnTheScreen();
+});
+
+test('one tap goes on from the summary', async () => {
+  await openDrift(daily('a', 40));
+  await tapQuickly('Keep', 20);
   await tap('Sort 20 more');
   expect(screen.getByTestId('cards')).toBeOnTheScreen();
 });
@@ -197,10 +202,13 @@ test('a double tap on Delete asks the system once', async () => {
   expect(device.library.answers.trash).toHaveBeenCalledTimes(1);
 });
 
-test('a library that stops answering deletes nothing, and says so', async () => {
+test.each([
+  ['getFingerprint', 30 * SECOND],
+  ['moveToTrash', 5 * MINUTE],
+])('when %s never answers, Review says that nothing went', async (method, patience) => {
   const device = await openReview(2);
-  jest.spyOn(device.library, 'getFingerprint').mockImplementation(neverAnswers);
+  jest.spyOn(device.library, method).mockImplementation(neverAnswers);
   await tap('Delete 2');
-  await wait(31 * SECOND);
+  await wait(patience);
   expect(screen.getByRole('alert')).toHaveTextContent('2 couldn’t be deleted and are still here.');
 });

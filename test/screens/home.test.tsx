@@ -16,6 +16,7 @@ import {
 } from '@test/app';
 import { burst, daily, KYOTO, photo, series } from '@test/builders';
 import { favorite, rowsOf, stored } from '@test/data';
+import { neverAnswers } from '@test/faults';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { uniq } from 'es-toolkit';
 
@@ -256,4 +257,22 @@ test('Undo brings a hidden photo back', async () => {
   await tap('Undo');
   await tap('Back');
   expect(photoIn('hero')).toBe('a');
+});
+
+test('the new day waits for the viewer to close', async () => {
+  const device = await openApp(TWO_DATES, IN_TOKYO_AT_2350);
+  await pullPanelDown();
+  await passMidnight(device);
+  expect(screen.getByText('January 7', { includeHiddenElements: true })).toBeOnTheScreen();
+  await tap('Close');
+  expect(screen.getByText('January 8')).toBeOnTheScreen();
+});
+
+test('a copy that never comes ends sharing with a message', async () => {
+  const device = await openApp([photo('a')]);
+  jest.spyOn(device.imageExport, 'copyPhoto').mockImplementation(neverAnswers);
+  await pullPanelDown();
+  await tap('Share');
+  await wait(30 * SECOND);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t share this photo/);
 });

@@ -1,5 +1,15 @@
 import { expect, jest, test } from '@jest/globals';
-import { freshInstall, launch, openApp, openTab, photoIn, tap, type, wait } from '@test/app';
+import {
+  freshInstall,
+  launch,
+  meanwhile,
+  openApp,
+  openTab,
+  photoIn,
+  tap,
+  type,
+  wait,
+} from '@test/app';
 import { daily, KYOTO, LISBON, photo } from '@test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -102,4 +112,21 @@ test('with place names off, Search offers to turn them on', async () => {
   await tap('Turn on');
   await wait(3 * SECOND);
   expect(screen.getByRole('button', { name: 'Kyoto' })).toBeOnTheScreen();
+});
+
+test('screenshots found by name can be sorted, even beside an album of that name', async () => {
+  await openApp([photo('a', '2020-06-10', { isScreenshot: true, albums: ['Screenshots'] })]);
+  await openTab('Search');
+  await type('Search photos', 'screenshots');
+  await tap('Sort in Drift');
+  expect(photoIn('cards')).toBe('a');
+});
+
+test('reaching the end of the grid reads the next page', async () => {
+  await openApp(daily('a', 200, '2020-01-01'));
+  await openTab('Search');
+  await type('Search photos', '2020');
+  await meanwhile(() => fireEvent(screen.getByTestId('photo grid'), 'endReached'));
+  const [grid] = screen.UNSAFE_getAllByProps({ testID: 'photo grid' });
+  expect(grid.props.data.flatMap((row) => row.photos ?? [])).toHaveLength(200);
 });

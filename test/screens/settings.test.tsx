@@ -58,12 +58,18 @@ test('a hidden month can be shown again', async () => {
   expect(await stored(device, 'a')).toMatchObject({ isHidden: false });
 });
 
-test('Re-index finds what was missed, and keeps the favorites', async () => {
+test('Re-index finds a location that was missed', async () => {
   const device = await openSettings([photo('a'), photo('b', '2020-01-01', { location: LISBON })]);
-  await favorite(device, 'a');
   device.library.add([photo('a', '2020-06-10', { location: LISBON })]);
   await tap('Re-index library');
-  expect(await stored(device, 'a')).toMatchObject({ city: 'Lisbon', isFavorite: true });
+  expect(await stored(device, 'a')).toMatchObject({ city: 'Lisbon' });
+});
+
+test('Re-index keeps the favorites', async () => {
+  const device = await openSettings([photo('a')]);
+  await favorite(device, 'a');
+  await tap('Re-index library');
+  expect(await stored(device, 'a')).toMatchObject({ isFavorite: true });
 });
 
 test('Re-index shows its progress', async () => {

@@ -3,6 +3,7 @@ import { freshInstall, launch, meanwhile, newDevice, openApp, tap, wait } from '
 import { daily, LISBON, photo } from '@test/builders';
 import { fails, fillDisk, neverAnswers } from '@test/faults';
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { prepareDatabase } from '@/db/database';
 import { MINUTE, SECOND } from '@/lib/time';
@@ -155,4 +156,28 @@ test('with the disk full, a new day says what to do', async () => {
   fillDisk(device);
   await launch(device);
   expect(screen.getByText(/Your phone is out of storage/)).toBeOnTheScreen();
+});
+
+test('the photos on Home are the next to get their location', async () => {
+  const assets = [photo('oldest', '2010-01-07', { location: LISBON }), ...daily('a', 600)];
+  await allowAccess(assets, ({ library }) => {
+    const getLocation = library.getLocation.bind(library);
+    library.getLocation = (assetId) => delay(100).then(() => getLocation(assetId));
+  });
+  await tap('Name places and continue');
+  await wait(35 * SECOND);
+  expect(screen.getByTestId('on this day')).toHaveTextContent(/2010Lisbon/);
+});
+
+test.each([
+  ['geocoder', 'lookUp'],
+  ['secureStorage', 'read'],
+  ['widgetStore', 'listImages'],
+])('Home works while %s.%s never answers', async (service, method) => {
+  await allowAccess(daily('a', 3, '2020-06-01', { location: LISBON }), (device) =>
+    jest.spyOn(device[service], method).mockImplementation(neverAnswers),
+  );
+  await tap('Name places and continue');
+  await wait(MINUTE);
+  expect(screen.getByLabelText(/^Featured photo/)).toBeOnTheScreen();
 });

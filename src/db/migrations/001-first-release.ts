@@ -51,6 +51,7 @@ CREATE INDEX PhotosByDay ON PhotoIndex (day, createdAt);
 CREATE INDEX PhotosByInstant ON PhotoIndex (createdAt) WHERE NOT standsAlone;
 CREATE INDEX PhotosByBurst ON PhotoIndex (burstId) WHERE burstId IS NOT NULL;
 CREATE INDEX PhotosToLocate ON PhotoIndex (id) WHERE NOT isLocationRead;
+CREATE INDEX PhotosAwaiting ON PhotoIndex (awaits) WHERE awaits IS NOT NULL;
 -- These two answer counts by month, year and place without touching the table.
 CREATE INDEX PhotosByMonth ON PhotoIndex (
   month, year, cellId, visibility, isMarked, orientation, isScreenshot, isBestShot, isSorted,
@@ -169,7 +170,9 @@ CREATE TABLE Hidden (
   kind TEXT NOT NULL CHECK (kind IN ('photo', 'days', 'place')),
   label TEXT NOT NULL,
   hiddenAt INTEGER NOT NULL,
-  assetIds TEXT,
+  -- JSON lists. A shot is a filename and a time, which hold where ids don't: on a new phone.
+  assetIds TEXT NOT NULL,
+  shots TEXT NOT NULL,
   firstDay TEXT,
   lastDay TEXT,
   lat REAL,

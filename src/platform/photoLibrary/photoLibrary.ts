@@ -1,7 +1,7 @@
 import { addListener, Asset, presentPermissionsPicker } from 'expo-media-library';
 import { getAssetsAsync } from 'expo-media-library/legacy';
 
-import { type Coordinates, isRealLocation } from '@/lib/geo';
+import type { Coordinates } from '@/lib/geo';
 import { createSignal } from '@/lib/signal';
 import { type Fingerprint, hasAccess, type PhotoLibrary } from '@/services/photoLibrary';
 
@@ -66,9 +66,7 @@ export function createPhotoLibrary(system: SystemLibrary): PhotoLibrary {
 
 async function getLocation(assetId: string): Promise<Coordinates | null> {
   const location = await new Asset(assetId).getLocation();
-  if (!location) return null;
-  const point = { lat: location.latitude, lon: location.longitude };
-  return isRealLocation(point) ? point : null;
+  return location ? { lat: location.latitude, lon: location.longitude } : null;
 }
 
 /** Not `getInfo`, which on iOS downloads the original from iCloud. */

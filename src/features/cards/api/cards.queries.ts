@@ -2,7 +2,7 @@ import type { View } from 'react-native';
 
 import { showToast } from '@/components/ui/toast';
 import { useOpenSystemSettings } from '@/features/indexing/api/indexing.queries';
-import { inTime } from '@/lib/async';
+import { inTime, PROMPT_PATIENCE } from '@/lib/async';
 import { haptics } from '@/lib/haptics';
 import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
 import { useServices } from '@/services/context';
@@ -29,7 +29,9 @@ export function useExportCard(onExported: (draft: CardDraft) => void): Exclusive
   }
 
   async function save(fileUri: string, draft: CardDraft): Promise<void> {
-    const result = await lifecycle.duringPrompt(() => library.saveImage(fileUri));
+    const result = await lifecycle.duringPrompt(() =>
+      inTime(library.saveImage(fileUri), PROMPT_PATIENCE),
+    );
     if (result.status === 'denied') {
       return showToast(
         'failure',

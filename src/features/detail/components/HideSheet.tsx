@@ -21,7 +21,7 @@ export function HideSheet({ photo, onClose }: { photo: Photo; onClose(): void })
   const date = dateOf(photo);
 
   function choose(thing: ThingToHide): void {
-    hide(thing);
+    hide({ ...thing, assetIds: assetIdsOf([photo, ...similarShots]) });
     onClose();
   }
 
@@ -43,7 +43,6 @@ export function HideSheet({ photo, onClose }: { photo: Photo; onClose(): void })
             choose({
               kind: 'photo',
               label: dotted(shortPlace(photo), date),
-              assetIds: assetIdsOf([photo, ...similarShots]),
             })
           }
         />

@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { useIndexer } from '@/features/indexing/api/indexing.queries';
@@ -14,24 +15,25 @@ import { prepareToday, readEdition, type Edition } from '@/features/recommendati
 import { VISIBILITY_TOPICS } from '@/lib/queries';
 import { useServices, useToday } from '@/services/context';
 
+/** Today's Home, made on first asking. Its photos get their location and name before any other. */
 export function useEdition(): UseQueryResult<Edition> {
   const services = useServices();
   const indexer = useIndexer();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['edition', useToday(), useHemisphere()],
-    queryFn: async () => {
-      const edition = await readEdition(
-        services.db,
-        await prepareToday(services, { isForeground: false }),
-      );
-      const stories = [...edition.onThisDay, ...(edition.collection ? [edition.collection] : [])];
-      indexer.hurry(assetIdsOf(stories.flatMap((story) => story.photos)));
-      return edition;
-    },
+    queryFn: async () =>
+      readEdition(services.db, await prepareToday(services, { isForeground: false })),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { reads: [...VISIBILITY_TOPICS, 'hero'] },
+    meta: { reads: [...VISIBILITY_TOPICS, 'names', 'hero'] },
   });
+
+  const edition = query.data;
+  useEffect(() => {
+    const groups = compact([edition?.collection, ...(edition?.onThisDay ?? [])]);
+    indexer.hurry(assetIdsOf(groups.flatMap((group) => group.photos)));
+  }, [edition, indexer]);
+  return query;
 }
 
 /** Coming back to an open viewer carries on the same visit, so that leaves the hero as it is. */

@@ -4,8 +4,10 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '@/db/database';
 import { listOf, readColumn, tableOf } from '@/db/query';
 import { readAlbums } from '@/features/photos/api/albums.api';
-import { withIds } from '@/features/photos/api/filter.sql';
+import { matches, withIds } from '@/features/photos/api/filter.sql';
+import { readRowIds } from '@/features/photos/api/photos.api';
 import { refreshStanding } from '@/features/photos/api/standing.api';
+import { IN_REACH } from '@/features/photos/api/visibility.sql';
 import { readSettings } from '@/features/preferences/api/settings.api';
 import { inTime } from '@/lib/async';
 import { MINUTE } from '@/lib/time';
@@ -66,8 +68,7 @@ async function compareMembers(
 ): Promise<{ joined: number[]; left: number[] }> {
   const listed: number[] = [];
   for (const ids of chunk(assetIds, IDS_A_STATEMENT)) {
-    const query = sql`SELECT id FROM PhotoIndex WHERE assetId IN ${listOf(ids)}`;
-    listed.push(...(await readColumn<number>(db, query)));
+    listed.push(...(await readRowIds(db, matches({ assetIds: ids }))));
   }
 
   const stored: number[] = [];
@@ -91,12 +92,13 @@ async function changeMembers(
   statementFor: (albumId: string, photoIds: number[]) => Sql,
 ): Promise<void> {
   for (const ids of chunk(photoIds, IDS_A_STATEMENT)) {
-    await db.write(async (tx) => {
-      await tx.run(statementFor(albumId, ids));
+    const changes = await db.write(async (tx) => {
+      const count = await tx.run(statementFor(albumId, ids));
       const { excludedAlbumIds } = await readSettings(tx);
       if (excludedAlbumIds.includes(albumId)) await refreshStanding(tx, withIds(ids));
+      return count;
     });
-    job.announceChange();
+    if (changes > 0) job.announceChange();
   }
 }
 
@@ -106,6 +108,9 @@ function addMembers(albumId: string, photoIds: number[]): Sql {
     SELECT ${albumId}, id FROM PhotoIndex p WHERE ${withIds(photoIds)}`;
 }
 
+/** A photo out of reach keeps its albums, so that it is still excluded when it comes back. */
 function removeMembers(albumId: string, photoIds: number[]): Sql {
-  return sql`DELETE FROM AlbumPhoto WHERE albumId = ${albumId} AND photoId IN ${listOf(photoIds)}`;
+  return sql`
+    DELETE FROM AlbumPhoto WHERE albumId = ${albumId}
+      AND photoId IN (SELECT id FROM PhotoIndex p WHERE ${withIds(photoIds)} AND ${IN_REACH})`;
 }

@@ -53,3 +53,26 @@ test.each([
   const phone = await indexedPhone([photo('a', '2020-06-10', { albums: [title] })]);
   expect(await stored(phone, 'a')).toMatchObject({ isSecondhand });
 });
+
+test('with no album excluded, unreadable albums hold no new photo back', async () => {
+  const phone = await indexedPhone([]);
+  phone.library.add([atWork('new')]);
+  jest.spyOn(phone.library, 'listAlbumAssetIds').mockImplementation(fails);
+  await expect(rescan(phone)).rejects.toThrow();
+  expect(await idsOn(phone, 'home')).toEqual(['new']);
+});
+
+test('under limited access, an album that seems empty keeps its photos', async () => {
+  const phone = await phoneWithWorkExcluded();
+  phone.library.setAccess('limited', ['a']);
+  jest.spyOn(phone.library, 'listAlbums').mockResolvedValue([]);
+  await rescan(phone);
+  expect(await idsOn(phone, 'search')).toEqual([]);
+});
+
+test('a photo in the trash keeps its albums for when it is back', async () => {
+  const phone = await phoneWithWorkExcluded();
+  phone.library.remove(['a']);
+  await rescan(phone);
+  expect(await rowsOf(phone, 'AlbumPhoto')).toMatchObject([{ albumId: 'Work' }]);
+});

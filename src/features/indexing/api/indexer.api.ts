@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { readSettings } from '@/features/preferences/api/settings.api';
 import { oneAtATime } from '@/lib/async';
 import { createSignal } from '@/lib/signal';
 import type { Uses } from '@/services/services';
@@ -22,7 +23,7 @@ export interface Indexer {
   resumeNames(): Promise<void>;
   /** These photos get their location and name first. */
   hurry(assetIds: string[]): void;
-  onChange(listener: () => void): () => void;
+  onChange(listener: (pass: Pass) => void): () => void;
   /** Ends the running passes after their current batch. The next rescan picks up from there. */
   stop(): void;
 }
@@ -46,14 +47,14 @@ export function statusOf(state: IndexerState): IndexStatus {
 /** The passes run side by side, so a new photo never waits behind an hour of place names. */
 export function createIndexer(services: IndexerServices): Indexer {
   const state = createStore<IndexerState>(() => ({ list: null, locate: null, name: null }));
-  const changed = createSignal();
+  const changed = createSignal<Pass>();
   let urgentIds: string[] = [];
   let isStopped = false;
 
   function runner(pass: Pass, work: (job: Job) => Promise<void>): () => Promise<void> {
     const job: Job = {
       report: (progress) => state.setState({ [pass]: progress }),
-      announceChange: changed.emit,
+      announceChange: () => changed.emit(pass),
       urgentIds: () => urgentIds,
       isStopped: () => isStopped,
     };
@@ -70,15 +71,16 @@ export function createIndexer(services: IndexerServices): Indexer {
   const name = runner('name', async (job) => {
     const isLastPass = hasLocatedAll;
     await namePlaces(services, job);
-    if (isLastPass && !isStopped && (await closeFirstIndex(services))) changed.emit();
+    if (isLastPass && !isStopped && (await closeFirstIndex(services))) job.announceChange();
   });
   const locate = runner('locate', async (job) => {
     const announceChange = (): void => {
-      changed.emit();
+      job.announceChange();
       void name();
     };
+    const wasListed = (await readSettings(services.db)).firstIndex !== 'running';
     await locateLibrary(services, { ...job, announceChange });
-    hasLocatedAll = !isStopped;
+    hasLocatedAll = wasListed && !isStopped;
   });
 
   return {

@@ -2,9 +2,9 @@ import { difference } from 'es-toolkit';
 import { TimeoutError } from 'p-timeout';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
-import { readColumn, tableOf, type Reader, type Transaction } from '@/db/query';
+import { tableOf, type Reader, type Transaction } from '@/db/query';
 import { matches, withIds } from '@/features/photos/api/filter.sql';
-import { countPhotos } from '@/features/photos/api/photos.api';
+import { countPhotos, readRowIds } from '@/features/photos/api/photos.api';
 import { refreshStanding } from '@/features/photos/api/standing.api';
 import { writeSettings } from '@/features/preferences/api/settings.api';
 import { inTime } from '@/lib/async';
@@ -45,8 +45,10 @@ export async function locatePhotos(services: Uses<'db' | 'library'>, job: Job): 
   async function nextBatch(): Promise<UnlocatedRow[]> {
     const assetIds = difference(job.urgentIds(), hurriedIds);
     hurriedIds.push(...assetIds);
-    const urgentRows = assetIds.length > 0 ? await readRows(db, matches({ assetIds })) : [];
-    if (urgentRows.length > 0) return urgentRows;
+    for (const isUrgent of [matches({ assetIds }), sql`awaits = 'location'`]) {
+      const urgentRows = await readRows(db, isUrgent);
+      if (urgentRows.length > 0) return urgentRows;
+    }
 
     const rows = await readRows(db, sql`id > ${lastId}`);
     lastId = rows.at(-1)?.id ?? lastId;
@@ -60,7 +62,13 @@ export async function locatePhotos(services: Uses<'db' | 'library'>, job: Job): 
     const readings = await readLocations(library, rows);
     // Asked after the reading, so that access lost halfway is not taken for "no location".
     if (!(await inTime(library.canReadLocations()))) return admitUnlocated(services, job);
-    await db.write((tx) => writeLocations(tx, readings));
+    await db.write(async (tx) => {
+      await writeLocations(tx, readings);
+      await admit(
+        tx,
+        rows.map((row) => row.id),
+      );
+    });
     job.announceChange();
     done += rows.length;
   }
@@ -102,7 +110,7 @@ async function writeLocations(tx: Transaction, readings: Reading[]): Promise<voi
     cellKey: point && cellOf(point).key,
   }));
   await tx.run(sql`
-    UPDATE PhotoIndex SET isLocationRead = 1, awaits = NULL, lat = place.lat, lon = place.lon,
+    UPDATE PhotoIndex SET isLocationRead = 1, lat = place.lat, lon = place.lon,
       cellId = (SELECT id FROM ReverseGeoCache WHERE key = place.cellKey)
     FROM ${tableOf(places, ['id', 'lat', 'lon', 'cellKey'])} place
     WHERE place.id = PhotoIndex.id`);
@@ -116,20 +124,20 @@ async function writeLocations(tx: Transaction, readings: Reading[]): Promise<voi
     UPDATE PhotoIndex SET ${raw(DATE_COLUMNS.map((column) => `${column} = local.${column}`).join())}
     FROM ${tableOf(corrections, ['id', ...DATE_COLUMNS])} local WHERE local.id = PhotoIndex.id`);
 
-  await refreshStanding(tx, withIds(readings.map(({ row }) => row.id)));
   if (cells.length > 0) await writeSettings(tx, { areTripsStale: true });
 }
 
-/** New photos can't wait for locations that the system withholds. They stay marked as unread. */
+/** A new photo appears once its location has been asked for, whether or not there was an answer. */
+async function admit(tx: Transaction, rowIds: number[]): Promise<void> {
+  await tx.run(
+    sql`UPDATE PhotoIndex AS p SET awaits = NULL WHERE awaits = 'location' AND ${withIds(rowIds)}`,
+  );
+  await refreshStanding(tx, withIds(rowIds));
+}
+
 async function admitUnlocated({ db }: Uses<'db'>, job: Job): Promise<void> {
-  const admittedIds = await db.write(async (tx) => {
-    const ids = await readColumn<number>(
-      tx,
-      sql`UPDATE PhotoIndex SET awaits = NULL
-        WHERE NOT isLocationRead AND NOT isOutOfReach AND awaits = 'location' RETURNING id`,
-    );
-    await refreshStanding(tx, withIds(ids));
-    return ids;
-  });
-  if (admittedIds.length > 0) job.announceChange();
+  const ids = await readRowIds(db, sql`awaits = 'location'`);
+  if (ids.length === 0) return;
+  await db.write((tx) => admit(tx, ids));
+  job.announceChange();
 }

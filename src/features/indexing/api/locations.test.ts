@@ -4,7 +4,9 @@ import { idsOn, stored } from '@test/data';
 import { fails } from '@test/faults';
 import { indexedPhone, newPhone, rescan } from '@test/phone';
 
+import { UNWATCHED } from './background.api';
 import { createIndexer } from './indexer.api';
+import { listLibrary } from './passes.api';
 
 const IN_LISBON = photo('a', '2020-06-10', { location: LISBON });
 
@@ -28,12 +30,28 @@ test('photos on Home get their location first', async () => {
   expect(getLocation).toHaveBeenNthCalledWith(1, 'a7');
 });
 
-test('a new photo does not appear before its location is read', async () => {
+test('a new photo does not appear before its location is asked for', async () => {
   const phone = await indexedPhone([]);
   phone.library.add([IN_LISBON]);
-  jest.spyOn(phone.library, 'getLocation').mockImplementationOnce(fails);
+  await listLibrary(phone, UNWATCHED);
+  expect(await idsOn(phone, 'search')).toEqual([]);
+});
+
+test('a new photo whose location can’t be read still appears', async () => {
+  const phone = await indexedPhone([]);
+  phone.library.add([IN_LISBON]);
+  jest.spyOn(phone.library, 'getLocation').mockImplementation(fails);
   await rescan(phone);
-  expect(await idsOn(phone, 'home')).toEqual([]);
+  expect(await idsOn(phone, 'home')).toEqual(['a']);
+});
+
+test('a new photo does not wait behind the first index’s locations', async () => {
+  const phone = await newPhone(daily('old', 300));
+  await listLibrary(phone, UNWATCHED);
+  phone.library.add([IN_LISBON]);
+  const getLocation = jest.spyOn(phone.library, 'getLocation');
+  await rescan(phone);
+  expect(getLocation).toHaveBeenNthCalledWith(1, 'a');
 });
 
 test('a location that failed is read at the next rescan', async () => {

@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import sql from 'sql-template-tag';
 
 import { readSettings, writeSettings } from '@/features/preferences/api/settings.api';
@@ -21,15 +22,17 @@ export async function listLibrary(
   await scanPhotos(services, job, isFirstIndex);
   if (!hasAccess(await inTime(library.getAccess()))) return;
 
-  await syncAlbums(services, job);
+  const [albumError] = await attemptAsync<void, Error>(() => syncAlbums(services, job));
   if (job.isStopped()) return;
-
-  await db.write(async (tx) => {
-    await tx.run(sql`
-      UPDATE PhotoIndex SET awaits = 'location' WHERE NOT isLocationRead AND awaits = 'albums'`);
-    if (isFirstIndex) await writeSettings(tx, { firstIndex: 'listed' });
-  });
-  if (isFirstIndex) job.announceChange();
+  // Albums that can't be read hold new photos back only when one of them might be excluded.
+  if (!albumError || (await readSettings(db)).excludedAlbumIds.length === 0) {
+    await db.write(async (tx) => {
+      await tx.run(sql`UPDATE PhotoIndex SET awaits = 'location' WHERE awaits = 'albums'`);
+      if (isFirstIndex) await writeSettings(tx, { firstIndex: 'listed' });
+    });
+    if (isFirstIndex) job.announceChange();
+  }
+  if (albumError) throw albumError;
 }
 
 /** The slow pass: one location a photo, then the trips. */

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { debounce, noop, throttle } from 'es-toolkit';
+import { debounce, noop, throttle, type ThrottledFunction } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { FailedPhotoContext } from '@/features/photos/components/PhotoImage';
-import { announce } from '@/lib/queries';
+import { announce, type Topic } from '@/lib/queries';
 import { SECOND } from '@/lib/time';
 import { useServices } from '@/services/context';
 import { hasAccess } from '@/services/photoLibrary';
@@ -26,18 +26,19 @@ export function IndexerProvider({ children }: { children: ReactNode }): ReactNod
   const [indexer] = useState(() => createIndexer(services));
 
   useEffect(() => {
-    const refresh = throttle(
-      () => void announce(client, ['photos', 'settings']),
-      TIME_BETWEEN_REFRESHES,
-    );
+    const refresher = (topic: Topic): ThrottledFunction<() => void> =>
+      throttle(() => void announce(client, [topic, 'settings']), TIME_BETWEEN_REFRESHES);
+    const refreshPhotos = refresher('photos');
+    const refreshNames = refresher('names');
     const stops = [
-      indexer.onChange(refresh),
+      indexer.onChange((pass) => (pass === 'name' ? refreshNames() : refreshPhotos())),
       lifecycle.onForeground(() => void indexer.rescan()),
       lifecycle.onActive(() => {
         void client.invalidateQueries(accessQuery(library));
         void indexer.resumeNames();
       }),
-      refresh.cancel,
+      refreshPhotos.cancel,
+      refreshNames.cancel,
       indexer.stop,
     ];
     return () => stops.forEach((stop) => stop());

@@ -8,6 +8,7 @@ import type { Uses } from '@/services/services';
 
 import { matches } from './filter.sql';
 import { refreshStanding } from './standing.api';
+import { IN_REACH } from './visibility.sql';
 
 export interface SizedAlbum extends LibraryAlbum {
   size: number;
@@ -20,6 +21,7 @@ export function readAlbums(reader: Reader): Promise<LibraryAlbum[]> {
 export function readAlbumSizes(reader: Reader): Promise<SizedAlbum[]> {
   return reader.all(sql`
     SELECT albumId, title, count(*) AS size FROM Album JOIN AlbumPhoto USING (albumId)
+    JOIN PhotoIndex p ON p.id = photoId WHERE ${IN_REACH}
     GROUP BY albumId ORDER BY title COLLATE NOCASE`);
 }
 

@@ -90,6 +90,10 @@ export function readBurst(reader: Reader, photo: Photo, surface: Surface): Promi
   });
 }
 
+export function readRowIds(reader: Reader, where: Sql): Promise<number[]> {
+  return readColumn(reader, sql`SELECT id FROM PhotoIndex p WHERE ${where}`);
+}
+
 export function countPhotos(reader: Reader, where: Sql): Promise<number> {
   return readNumber(reader, sql`SELECT count(*) FROM PhotoIndex p WHERE ${where}`);
 }

@@ -19,7 +19,9 @@ import { countPhotos, readPhoto } from './photos.api';
 import { visibleOn, type Surface } from './visibility.sql';
 import type { Photo } from '../engine/photo';
 
-export const PHOTO_TOPICS: Topic[] = [...VISIBILITY_TOPICS, 'favorites'];
+const FAVORITES_TOPICS: Topic[] = [...VISIBILITY_TOPICS, 'favorites'];
+/** All that a `Photo` holds. */
+export const PHOTO_TOPICS: Topic[] = [...FAVORITES_TOPICS, 'names'];
 
 interface Page {
   photos: Photo[];
@@ -67,7 +69,9 @@ export function useListing(listing: Listing): UseInfiniteQueryResult<Listed> {
     placeholderData: keepPreviousData,
     gcTime: MINUTE,
     subscribed: useIsFocused(),
-    meta: { reads: mentionsKind(listing.filter, 'favorite') ? PHOTO_TOPICS : VISIBILITY_TOPICS },
+    meta: {
+      reads: mentionsKind(listing.filter, 'favorite') ? FAVORITES_TOPICS : VISIBILITY_TOPICS,
+    },
   });
 }
 

@@ -25,16 +25,21 @@ const IS_IN_EXCLUDED_ALBUM = sql`EXISTS (
 const DEGREES_NORTH = sql`(p.lat - Hidden.lat)`;
 const DEGREES_EAST = sql`(180 - abs(180 - abs(p.lon - Hidden.lon))) * Hidden.lonScale`;
 
-export const IS_AT_HIDDEN_PLACE = sql`EXISTS (
+/** Until its location is read, a photo may be from any place. */
+export const MAY_BE_AT_HIDDEN_PLACE = sql`EXISTS (
   SELECT 1 FROM Hidden
-  WHERE kind = 'place'
-    AND ${DEGREES_NORTH} * ${DEGREES_NORTH} + ${DEGREES_EAST} * ${DEGREES_EAST}
-      <= ${HIDDEN_PLACE_DEGREES ** 2})`;
+  WHERE kind = 'place' AND coalesce(
+    ${DEGREES_NORTH} * ${DEGREES_NORTH} + ${DEGREES_EAST} * ${DEGREES_EAST}
+      <= ${HIDDEN_PLACE_DEGREES ** 2},
+    NOT p.isLocationRead))`;
+
+export const SHOT_KEY = sql`p.filename || ' ' || nullif(p.createdAt, 0)`;
 
 const IS_HIDDEN = sql`
-  p.assetId IN (SELECT value FROM Hidden, json_each(assetIds) WHERE kind = 'photo')
+  p.assetId IN (SELECT value FROM Hidden, json_each(assetIds))
+  OR ${SHOT_KEY} IN (SELECT value FROM Hidden, json_each(shots))
   OR EXISTS (SELECT 1 FROM Hidden WHERE kind = 'days' AND p.day BETWEEN firstDay AND lastDay)
-  OR ${IS_AT_HIDDEN_PLACE}`;
+  OR ${MAY_BE_AT_HIDDEN_PLACE}`;
 
 /** The one rule for where `PhotoIndex p` may appear. Its result is kept in `p.visibility`. */
 export const VISIBILITY_RULE = sql`CASE

@@ -1,10 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { daily, KYOTO, LISBON, photo } from '@test/builders';
 import { idsOn, mark } from '@test/data';
-import { indexedPhone, rescan } from '@test/phone';
+import { indexedPhone, newPhone, rescan } from '@test/phone';
 
 import { storeCard } from '@/features/cards/api/cards.api';
-import { forgetFailures } from '@/features/indexing/api/passes.api';
+import { UNWATCHED } from '@/features/indexing/api/background.api';
+import { forgetFailures, listLibrary } from '@/features/indexing/api/passes.api';
 import { spanOfMonths } from '@/lib/days';
 
 import { setAlbumExcluded } from './albums.api';
@@ -70,10 +71,9 @@ test('hiding a month takes its first and last day, and no more', async () => {
   expect(await idsOn(phone, 'home')).toEqual(['a1', 'a33']);
 });
 
-test('a hidden month survives a re-index, and covers photos imported since', async () => {
+test('a hidden month survives a re-index', async () => {
   const phone = await indexedPhone([photo('a', '2021-03-10')]);
   await hide(phone, MARCH_2021);
-  phone.library.add([photo('imported', '2021-03-20')]);
   await forgetFailures(phone);
   await rescan(phone);
   expect(await idsOn(phone, 'widget')).toEqual([]);
@@ -102,4 +102,30 @@ test('a hidden place reaches across the date line', async () => {
   ]);
   await hide(phone, { kind: 'place', label: '', lat: -16.8, lon: 179.98 });
   expect(await idsOn(phone, 'home')).toEqual([]);
+});
+
+test('a hidden month covers photos imported later', async () => {
+  const phone = await indexedPhone([]);
+  await hide(phone, MARCH_2021);
+  phone.library.add([photo('a', '2021-03-20')]);
+  await rescan(phone);
+  expect(await surfacesOfPhoto(phone)).toEqual(['search']);
+});
+
+test('a hidden photo stays hidden under the id that a new phone gives it', async () => {
+  const phone = await indexedPhone([photo('a')]);
+  await hide(phone, THE_PHOTO);
+  phone.library.remove(['a']);
+  phone.library.add([{ ...photo('a'), assetId: 'transferred' }]);
+  await rescan(phone);
+  expect(await idsOn(phone, 'home')).toEqual([]);
+});
+
+test('with a place hidden, a photo stays off Home until its location is known', async () => {
+  const phone = await newPhone([photo('a', '2020-06-01', { location: KYOTO }), photo('b')]);
+  await listLibrary(phone, UNWATCHED);
+  await hide(phone, { kind: 'place', label: '', ...KYOTO });
+  expect(await idsOn(phone, 'home')).toEqual([]);
+  await rescan(phone);
+  expect(await idsOn(phone, 'home')).toEqual(['b']);
 });

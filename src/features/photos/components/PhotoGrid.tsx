@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -23,7 +23,15 @@ interface Props extends Pick<FlashListProps<GridRow>, 'ListHeaderComponent' | 'o
 
 export function PhotoGrid({ query, groupBy, headingOf, ...listProps }: Props): ReactNode {
   const { width } = useSafeAreaFrame();
-  const { data: listed, fetchNextPage, isFetchNextPageError, error } = query;
+  const { data: listed, fetchNextPage, hasNextPage, isFetching, error } = query;
+
+  // Asking for a page would cancel a refetch that is under way, so the wish waits for its turn.
+  const lastId = listed?.photos.at(-1)?.id;
+  const [reachedId, setReachedId] = useState<number>();
+  const needsPage = reachedId === lastId && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (needsPage) void fetchNextPage();
+  }, [needsPage, fetchNextPage]);
 
   return (
     <FlashList
@@ -57,12 +65,8 @@ export function PhotoGrid({ query, groupBy, headingOf, ...listProps }: Props): R
           </View>
         )
       }
-      ListFooterComponent={
-        isFetchNextPageError ? (
-          <Pending what="more photos" query={{ error, refetch: fetchNextPage }} />
-        ) : null
-      }
-      onEndReached={() => void fetchNextPage()}
+      ListFooterComponent={error && <Pending what="more photos" query={query} />}
+      onEndReached={() => setReachedId(lastId)}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

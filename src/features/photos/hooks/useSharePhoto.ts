@@ -1,3 +1,4 @@
+import { inTime } from '@/lib/async';
 import { useExclusiveAction } from '@/lib/useExclusiveAction';
 import { useServices } from '@/services/context';
 
@@ -8,7 +9,7 @@ export function useSharePhoto(): { share(assetId: string): void; isSharing: bool
   const { imageExport, lifecycle } = useServices();
   const { run, isRunning } = useExclusiveAction(
     async (assetId: string) => {
-      const fileUri = await imageExport.copyPhoto(assetId, SHARED_LONG_SIDE);
+      const fileUri = await inTime(imageExport.copyPhoto(assetId, SHARED_LONG_SIDE));
       await lifecycle.duringPrompt(() => imageExport.share(fileUri));
     },
     { failure: 'Couldn’t share this photo.' },

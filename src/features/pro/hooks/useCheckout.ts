@@ -1,15 +1,11 @@
 import type { Toast } from '@/components/ui/toast';
-import { inTime } from '@/lib/async';
-import { MINUTE } from '@/lib/time';
+import { inTime, PROMPT_PATIENCE } from '@/lib/async';
 import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
 import type { Plan, PurchaseResult } from '@/services/billing';
 import { useServices } from '@/services/context';
 
 import { useMembership } from '../api/pro.queries';
 import { PLANS } from '../engine/plans';
-
-/** Time enough to sign in or add a card. An answer that comes later still counts. */
-const CHECKOUT_PATIENCE = 5 * MINUTE;
 
 export type Receipt = Pick<Toast, 'kind' | 'message'>;
 
@@ -48,7 +44,7 @@ export function useCheckout(
 
   return useExclusiveAction(async (order) => {
     const receipt = await lifecycle
-      .duringPrompt(() => inTime(checkOut(order), CHECKOUT_PATIENCE))
+      .duringPrompt(() => inTime(checkOut(order), PROMPT_PATIENCE))
       .catch(() => UNREACHABLE);
     if (receipt) onReceipt(receipt);
   });

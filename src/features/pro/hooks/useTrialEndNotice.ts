@@ -21,6 +21,7 @@ export function useTrialEndNotice(): void {
   });
 
   useEffect(() => {
+    // This joins the recheck that a launch or a foreground starts anyway, to wait for its answer.
     const check = (): void => void membership.recheck().then(() => tellIfEnded());
     check();
     return lifecycle.onForeground(check);

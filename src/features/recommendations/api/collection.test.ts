@@ -152,3 +152,9 @@ test('a collection made during the first index is replaced when that is done', a
 
   expect(idsOf(await openHome(phone))).toEqual(assetIdsOf(daily('old', 12)));
 });
+
+test('the reason stays true when photos leave the collection', async () => {
+  const phone = await indexedPhone(daily('a', 12));
+  await mark(phone, ...idsOf(await openHome(phone)).slice(2));
+  expect((await openHome(phone)).collection.reason).toBe('From 2 different days, 6 years ago');
+});

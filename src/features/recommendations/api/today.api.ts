@@ -22,6 +22,7 @@ import {
 import { redrawHero } from './hero.api';
 import { makeSuggestions, readSuggestions } from './suggestions.api';
 import { groupByYear, type YearGroup } from '../engine/onThisDay';
+import { spread } from '../engine/reasons';
 import { takenAt } from './suggestions/scout';
 
 export interface Story {
@@ -106,7 +107,13 @@ async function readVisibleCollection(
   const collection = await readCollection(reader, date);
   if (!collection) return null;
   const photos = await readVisible(reader, date, collection.assetIds);
-  return photos.length > 0 ? { ...collection, photos } : null;
+  if (photos.length === 0) return null;
+  const isWhole = photos.length === collection.assetIds.length;
+  return {
+    ...collection,
+    photos,
+    reason: isWhole ? collection.reason : spread(photos, { today: date }),
+  };
 }
 
 async function readVisibleSuggestions(reader: Reader, date: Day): Promise<Suggestion[]> {

@@ -32,9 +32,14 @@ test('160 photos over 15 years show every year, newest first, each capped at ten
   ]);
 });
 
-test('a year shows one shot a moment, and its place', async () => {
-  const [group] = await onThisDay(burst('b', 5, '2022-01-07', { location: KYOTO }));
-  expect([group.place, assetIdsOf(group.photos)]).toEqual(['Kyoto', ['b5']]);
+test('a year shows one shot a moment', async () => {
+  const [group] = await onThisDay(burst('b', 5, '2022-01-07'));
+  expect(assetIdsOf(group.photos)).toEqual(['b5']);
+});
+
+test('a year shows its place', async () => {
+  const [group] = await onThisDay([photo('a', '2022-01-07', { location: KYOTO })]);
+  expect(group.place).toBe('Kyoto');
 });
 
 test('photos taken today are not a memory yet', async () => {

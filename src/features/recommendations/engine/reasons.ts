@@ -38,7 +38,8 @@ const unseenCount: Reason = (photos) => {
   return unseen > 1 ? `${unseen} you haven’t seen here yet` : null;
 };
 
-const spread: Reason = (photos, { today }) => {
+/** True of any photos at all. */
+export const spread = (photos: DatedPhoto[], { today }: Pick<Occasion, 'today'>): string => {
   const days = uniq(photos.map((photo) => photo.day)).length;
   return dated(days === 1 ? 'From one day' : `From ${days} different days`, photos, today);
 };

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui/toast';
 import { statusOf } from '@/features/indexing/api/indexer.api';
@@ -12,6 +18,7 @@ import {
 import { readHiddenItems, type HiddenItem } from '@/features/photos/api/hidden.api';
 import { readYears } from '@/features/photos/api/photos.api';
 import { IN_REACH } from '@/features/photos/api/visibility.sql';
+import { announce } from '@/lib/queries';
 import { useExclusiveAction, type ExclusiveAction } from '@/lib/useExclusiveAction';
 import { useServices } from '@/services/context';
 
@@ -39,13 +46,19 @@ export function useAlbums(): UseQueryResult<SizedAlbum[]> {
   });
 }
 
-export function useExcludeAlbum(): (choice: { albumId: string; isExcluded: boolean }) => void {
+export function useExcludeAlbum(): UseMutationResult<
+  void,
+  Error,
+  { albumId: string; isExcluded: boolean }
+> {
   const services = useServices();
+  const client = useQueryClient();
   return useMutation({
-    mutationFn: (choice: { albumId: string; isExcluded: boolean }) =>
-      setAlbumExcluded(services, choice.albumId, choice.isExcluded),
-    meta: { writes: ['settings', 'photos'], failure: 'Couldn’t change that album.' },
-  }).mutate;
+    mutationFn: ({ albumId, isExcluded }) => setAlbumExcluded(services, albumId, isExcluded),
+    // Waited for, so that the switch goes straight from the wish to the stored value.
+    onSuccess: () => announce(client, ['settings']),
+    meta: { writes: ['photos'], failure: 'Couldn’t change that album.' },
+  });
 }
 
 export function useHiddenItems(): UseQueryResult<HiddenItem[]> {

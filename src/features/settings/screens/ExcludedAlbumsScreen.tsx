@@ -10,7 +10,7 @@ import { ListPage } from '../components/ListPage';
 
 export function ExcludedAlbumsScreen(): ReactNode {
   const excludedIds = useSetting('excludedAlbumIds');
-  const exclude = useExcludeAlbum();
+  const { mutate: exclude, variables: wish, isPending } = useExcludeAlbum();
   return (
     <ListPage
       title="Excluded albums"
@@ -28,7 +28,9 @@ export function ExcludedAlbumsScreen(): ReactNode {
         <SwitchRow
           label={title}
           detail={countOf(size, 'photo')}
-          isOn={excludedIds.includes(albumId)}
+          isOn={
+            isPending && wish.albumId === albumId ? wish.isExcluded : excludedIds.includes(albumId)
+          }
           onChange={(isExcluded) => exclude({ albumId, isExcluded })}
         />
       )}

@@ -7,7 +7,6 @@ import type { Photo } from '@/features/photos/engine/photo';
 import { readSettings } from '@/features/preferences/api/settings.api';
 import { inTime } from '@/lib/async';
 import type { Uses } from '@/services/services';
-import type { WidgetEntry } from '@/services/widgetStore';
 
 import { linkToPhoto } from '../engine/photoLink';
 import { SECONDS_PER_PHOTO, widgetLines } from '../engine/rotation';
@@ -24,32 +23,46 @@ export async function syncWidget({
   widgetStore,
   imageExport,
 }: Uses<'db' | 'widgetStore' | 'imageExport'>): Promise<void> {
-  const storedImages = await inTime(widgetStore.listImages());
-  const entries: WidgetEntry[] = [];
-
-  for (const photo of await readWidgetPhotos(db)) {
-    const image = await imageNameOf(db, photo);
-    if (!storedImages.includes(image)) {
-      // A photo that is only in the cloud sits out until a later sync can read it.
-      const fileUri = await inTime(imageExport.copyPhoto(photo.assetId, COPY_LONG_SIDE)).catch(
-        () => null,
-      );
-      if (!fileUri) continue;
-      await inTime(widgetStore.addImage(image, fileUri));
-    }
-    entries.push({ image, ...widgetLines(photo), link: linkToPhoto(photo.assetId) });
-  }
-
   const { widgetInterval } = await readSettings(db);
-  await inTime(
-    widgetStore.writeList({ secondsPerPhoto: SECONDS_PER_PHOTO[widgetInterval], entries }),
+  const images = await inTime(widgetStore.listImages());
+  const wanted = await Promise.all(
+    (await readWidgetPhotos(db)).map(async (photo) => ({
+      photo,
+      image: await imageNameOf(db, photo),
+    })),
   );
-  for (const image of difference(
-    storedImages,
-    entries.map((entry) => entry.image),
-  )) {
-    await inTime(widgetStore.removeImage(image));
+  const missing = wanted.filter(({ image }) => !images.includes(image));
+  const stale = difference(
+    images,
+    wanted.map(({ image }) => image),
+  );
+
+  function writeList(): Promise<void> {
+    const entries = wanted
+      .filter(({ image }) => images.includes(image))
+      .map(({ photo, image }) => ({
+        image,
+        ...widgetLines(photo),
+        link: linkToPhoto(photo.assetId),
+      }));
+    return inTime(
+      widgetStore.writeList({ secondsPerPhoto: SECONDS_PER_PHOTO[widgetInterval], entries }),
+    );
   }
+
+  // A photo that has to go must not wait for another one's download.
+  if (stale.length > 0 && missing.length > 0) await writeList();
+  for (const { photo, image } of missing) {
+    // A photo that is only in the cloud sits out until a later sync can read it.
+    const fileUri = await inTime(imageExport.copyPhoto(photo.assetId, COPY_LONG_SIDE)).catch(
+      () => null,
+    );
+    if (!fileUri) continue;
+    await inTime(widgetStore.addImage(image, fileUri));
+    images.push(image);
+  }
+  await writeList();
+  for (const image of stale) await inTime(widgetStore.removeImage(image));
 }
 
 /** An edited photo gets a new name, and so a new copy. */
