@@ -65,10 +65,8 @@ export function BrowserPager({
       setTimeout(() => onMovingChange?.(false), SLIDE.duration);
     });
 
-  // Pages in motion take no clicks, or the end of a mouse drag would count as a tap.
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: -offset.get() * width }],
-    pointerEvents: offset.get() === page.get() ? 'auto' : 'none',
   }));
 
   return (

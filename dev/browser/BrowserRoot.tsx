@@ -15,11 +15,25 @@ import { DevPanel } from '../panel/DevPanel';
 
 const NARROWEST_DESK = 720;
 const SHORTEST_NOTCHED_PHONE = 740;
+const LONGEST_CLICK_TRAVEL = 10;
 const NOTCHED = { top: 47, bottom: 34, left: 0, right: 0 };
 const UNNOTCHED = { top: 20, bottom: 0, left: 0, right: 0 };
 
 // A browser would drag the image away in place of swiping it.
 document.addEventListener('dragstart', (event) => event.preventDefault());
+
+// A browser ends a mouse drag with a click, which would open whatever was dragged.
+let pressedAt = { x: 0, y: 0 };
+document.addEventListener('pointerdown', ({ x, y }) => (pressedAt = { x, y }), { capture: true });
+document.addEventListener(
+  'click',
+  (event) => {
+    const isFromPointer = event.detail > 0;
+    const travel = Math.hypot(event.x - pressedAt.x, event.y - pressedAt.y);
+    if (isFromPointer && travel > LONGEST_CLICK_TRAVEL) event.stopPropagation();
+  },
+  { capture: true },
+);
 
 // A phone keeps a covered screen laid out. Here it would collapse, and its lists lose their place.
 const coveredScreens = new CSSStyleSheet();

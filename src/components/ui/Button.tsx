@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  plain: { minHeight: TOUCH_TARGET },
+  plain: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

@@ -41,7 +41,10 @@ export function ToastView(): ReactNode {
       <FadeIn
         key={message}
         rise={-12}
-        style={[styles.toast, { top: insets.top + TOUCH_TARGET + spacing.sm }]}
+        style={[
+          styles.toast,
+          { top: insets.top + TOUCH_TARGET + spacing.sm, pointerEvents: action ? 'auto' : 'none' },
+        ]}
       >
         <Icon {...ICONS[kind]} size={20} />
         <Text role="alert" variant="smallStrong" style={styles.message}>

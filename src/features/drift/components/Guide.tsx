@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { radii, shade, spacing } from '@/lib/tokens';
+import { colors, radii, spacing } from '@/lib/tokens';
 
 const DIRECTIONS: [IconName, string][] = [
   ['arrow-back', 'Left to skip'],
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     alignSelf: 'center',
     borderRadius: radii.lg,
-    backgroundColor: shade(0.75),
+    backgroundColor: colors.raised,
     gap: spacing.md,
     pointerEvents: 'none',
     zIndex: 2,

@@ -48,7 +48,7 @@ export function SimilarSheet({ card, shots, onDecide, onClose }: Props): ReactNo
 
   return (
     <Sheet title="Similar shots" height="86%" onClose={onClose}>
-      <Text variant="small" color="secondary" centered confined>
+      <Text variant="small" color="secondary" centered confined style={styles.note}>
         {shots.length} shots in {countOf(seconds, 'second')}. Tap the ones to keep.
       </Text>
       <FlatList
@@ -132,6 +132,7 @@ function Shot({ shot, number, columns, isKept, onToggle }: ShotProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.lg },
   shots: { padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   ring: {

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -80,6 +80,19 @@ export function Panel({
     sheet.current?.snapToIndex(RESTING);
   }
 
+  const renderHandle = useCallback(
+    () => (
+      <Tappable
+        aria-label={isOpen ? 'Lower the panel' : 'Raise the panel'}
+        onPress={() => sheet.current?.snapToIndex(isOpen ? RESTING : OPEN)}
+        style={styles.handle}
+      >
+        <Grabber />
+      </Tappable>
+    ),
+    [isOpen],
+  );
+
   const { date, onThisDay, collection, suggestions } = edition;
   return (
     <ToneContext value="light">
@@ -97,16 +110,9 @@ export function Panel({
         onAnimate={(_from, to) => handleRelease(to)}
         // With Reduce Motion the sheet arrives at once, and skips `onAnimate`.
         onChange={handleRelease}
-        handleComponent={null}
+        handleComponent={renderHandle}
         backgroundComponent={Paper}
       >
-        <Tappable
-          aria-label={isOpen ? 'Lower the panel' : 'Raise the panel'}
-          onPress={() => sheet.current?.snapToIndex(isOpen ? RESTING : OPEN)}
-          style={styles.handle}
-        >
-          <Grabber />
-        </Tappable>
         <BottomSheetScrollView
           ref={scroller}
           contentContainerStyle={styles.content}

@@ -20,7 +20,8 @@ const MOSAIC_TILES = 6;
 
 export function TodaysCollection({ story }: { story: Story }): ReactNode {
   const openStory = useOpenStory();
-  const tiles = bestOfEachPart(story.photos, MOSAIC_TILES);
+  // Newest first: the lead becomes the cover, and the grid under it starts with the oldest.
+  const tiles = bestOfEachPart(story.photos, MOSAIC_TILES).reverse();
   const open = (): void => openStory(story, tiles[0]);
   const beyond = story.photos.length - MOSAIC_TILES + 1;
 

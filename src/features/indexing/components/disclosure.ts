@@ -3,4 +3,4 @@ import { Platform } from 'react-native';
 const GEOCODER_OWNER = Platform.OS === 'android' ? 'Google' : 'Apple';
 
 /** Stands beside every control that turns place names on. */
-export const PLACE_NAMES_DISCLOSURE = `To name a place, your phone sends ${GEOCODER_OWNER} coordinates rounded to about 1 km, and never your photos.`;
+export const PLACE_NAMES_DISCLOSURE = `Your phone sends a photo’s coordinates, rounded to about 1\u00a0km, to ${GEOCODER_OWNER}. Photos are never sent.`;

@@ -10,7 +10,7 @@ import { useHideSplash } from '@/lib/useHideSplash';
 export const FLOW_BUTTON = { minHeight: 54, borderRadius: 14 };
 
 /** A black page that scrolls, over buttons that stay put. */
-export function FlowPage({ children, foot }: { children: ReactNode; foot: ReactNode }): ReactNode {
+export function FlowPage({ children, foot }: { children: ReactNode; foot?: ReactNode }): ReactNode {
   useHideSplash(true);
   return (
     <Screen tone="dark" clears="both">
@@ -20,7 +20,7 @@ export function FlowPage({ children, foot }: { children: ReactNode; foot: ReactN
         </View>
         {children}
       </ScrollView>
-      <View style={styles.foot}>{foot}</View>
+      {foot && <View style={styles.foot}>{foot}</View>}
     </Screen>
   );
 }

@@ -29,24 +29,7 @@ export function IndexingScreen(): ReactNode {
   const choosePlaceNames = useChoosePlaceNames();
 
   return (
-    <FlowPage
-      foot={
-        <>
-          <Button
-            label="Name places and continue"
-            disabled={!canStart}
-            onPress={() => choosePlaceNames(true)}
-            style={FLOW_BUTTON}
-          />
-          <Button
-            kind="plain"
-            label="Continue without place names"
-            disabled={!canStart}
-            onPress={() => choosePlaceNames(false)}
-          />
-        </>
-      }
-    >
+    <FlowPage>
       <FillingWall share={total > 0 ? done / total : 0} />
       <View style={styles.progress}>
         <Headline size={34} title={{ lead: 'Reading', accent: 'your library' }} />
@@ -70,6 +53,21 @@ export function IndexingScreen(): ReactNode {
         title="Put names to your places?"
         text={PLACE_NAMES_DISCLOSURE}
       />
+      {/* These scroll with the page, so that nobody agrees without passing the note. */}
+      <View style={styles.answers}>
+        <Button
+          label="Name places and continue"
+          disabled={!canStart}
+          onPress={() => choosePlaceNames(true)}
+          style={FLOW_BUTTON}
+        />
+        <Button
+          kind="plain"
+          label="Continue without place names"
+          disabled={!canStart}
+          onPress={() => choosePlaceNames(false)}
+        />
+      </View>
     </FlowPage>
   );
 }
@@ -78,5 +76,6 @@ const styles = StyleSheet.create({
   progress: { flexGrow: 1, paddingVertical: spacing.lg, justifyContent: 'center', gap: 6 },
   // On Android the last line height in a line is the line's.
   total: { lineHeight: 40 },
+  answers: { paddingVertical: spacing.xs, gap: spacing.sm },
   figure: { marginTop: spacing.sm, fontSize: 32, lineHeight: 40, fontVariant: ['tabular-nums'] },
 });

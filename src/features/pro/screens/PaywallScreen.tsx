@@ -73,7 +73,9 @@ export function PaywallScreen({ navigation }: StackProps<'Paywall'>): ReactNode 
       <ScrollView contentContainerStyle={styles.page}>
         <View style={styles.pitch}>
           <Scrim edge="bottom" height="130%" opacity={0.8} hold={0.75} />
-          <Text variant="capitals">Tideline Pro</Text>
+          <Text variant="capitals">
+            {access.status === 'ended' ? 'Your free days are over' : 'Tideline Pro'}
+          </Text>
           <Headline stacked size={36} title={{ lead: 'Do more with', accent: 'what you find.' }} />
           {BENEFITS.map((benefit) => (
             <View key={benefit} style={styles.benefit}>

@@ -42,7 +42,7 @@ export function MarkedTile({ assetId, isLocked, onOpen, onRestore }: Props): Rea
       >
         <View style={styles.pill}>
           <Icon name="arrow-undo-outline" size={16} />
-          <Text variant="smallMedium" confined>
+          <Text variant="smallMedium" maxFontSizeMultiplier={1.1}>
             Restore
           </Text>
         </View>

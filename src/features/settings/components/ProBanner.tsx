@@ -28,7 +28,7 @@ export function ProBanner(): ReactNode {
     <ToneContext value="dark">
       <View style={styles.banner}>
         <View style={styles.head}>
-          <View>
+          <View style={styles.words}>
             <Headline size={24} title={{ lead: 'Tideline', accent: 'Pro' }} />
             <Text variant="small" color="secondary">
               {status}
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  words: { flexShrink: 1 },
   button: { minHeight: TOUCH_TARGET, paddingHorizontal: 18 },
   days: { marginTop: spacing.xs, flexDirection: 'row', gap: spacing.xs },
   day: { flex: 1, height: 3, borderRadius: radii.pill, backgroundColor: palettes.dark.outline },

@@ -9,14 +9,19 @@ import { CARD_WIDTH } from '../../engine/card';
 import { cardColors } from '../../tokens';
 
 const MARGIN = 72;
+const ACCENT_SCALE = 1.13;
 const TEXT_WIDTH = CARD_WIDTH - 2 * MARGIN;
 
 /** The whole photo, white space and one rule. */
 export const minimal: CardStyle = ({ picture, caption, day, fullPlace }) => {
   const window = fitWithin(picture, { width: TEXT_WIDTH, height: 760 });
-  const { size, lines } = fitCaption(caption, { face: 'bold', size: 60, width: TEXT_WIDTH });
+  const { size, lines } = fitCaption(caption, {
+    face: 'bold',
+    size: 60,
+    width: TEXT_WIDTH / ACCENT_SCALE,
+  });
   const lineHeight = size * 1.35;
-  const ruleY = Math.max(960, Math.round(MARGIN + window.height + 44 + lines * lineHeight));
+  const ruleY = Math.round(MARGIN + window.height + Math.max(128, 44 + lines * lineHeight));
   const { lead, accent } = accentLast(caption, 2);
 
   return {
@@ -43,7 +48,7 @@ export const minimal: CardStyle = ({ picture, caption, day, fullPlace }) => {
             {lead && `${lead} `}
             <Lettering
               font="serifItalic"
-              size={size * 1.13}
+              size={size * ACCENT_SCALE}
               lineHeight={lineHeight}
               color={colors.ink}
             >

@@ -18,8 +18,8 @@ export function Cover(page: LayoutProps): ReactNode {
       <Parallax page={page}>
         <PagePhoto page={page} style={StyleSheet.absoluteFill} />
       </Parallax>
-      <Scrim edge="top" height={frame.stage.top + 70} opacity={0.55} />
-      <Scrim edge="bottom" height={260} opacity={0.72} hold={0.45} />
+      <Scrim edge="top" height={frame.stage.top * 1.6} opacity={0.66} hold={0.5} />
+      <Scrim edge="bottom" height={Math.min(260, frame.height * 0.55)} opacity={0.72} hold={0.5} />
       <Stage page={page} style={styles.stage}>
         <Titling page={page}>
           <DisplayText font={fonts.bold} size={size} lineHeight={1.2} style={styles.lead}>
