@@ -38,8 +38,8 @@ function characterWidth(character: string, face: Face): number {
 
   const ordinary = LETTER_WIDTHS[face];
   if (face === 'monoMedium') return ordinary;
-  if (WIDE_LETTERS.test(letter)) return ordinary * 1.55;
-  if (face === 'bebas') return ordinary;
+  const width = WIDE_LETTERS.test(letter) ? ordinary * 1.55 : ordinary;
+  if (face === 'bebas') return width;
   if (NARROW_LETTERS.test(letter)) return ordinary * 0.62;
-  return /[A-Z]/.test(letter) ? ordinary * 1.25 : ordinary;
+  return /[A-Z]/.test(letter) ? width * 1.25 : width;
 }

@@ -45,7 +45,7 @@ test('3. swiping the hero shows the next photo in a layout for its orientation',
     photo('tall', '2020-06-01', { ...PORTRAIT, location: LISBON }),
     photo('wide', '2020-06-02', LANDSCAPE),
   ]);
-  expect(screen.getByTestId('cover layout')).toBeOnTheScreen();
+  expect(screen.getByTestId(/(cover|masthead) layout/)).toBeOnTheScreen();
 
   await turnPage('hero', 1);
 

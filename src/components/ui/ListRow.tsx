@@ -43,7 +43,9 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} /> : leading}
       <View style={styles.labels}>
-        <Text variant="bodyMedium">{label}</Text>
+        <Text variant="bodyMedium" confined={!!value}>
+          {label}
+        </Text>
         {!!detail && (
           <Text variant="caption" color="secondary">
             {detail}

@@ -4,6 +4,7 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
@@ -33,6 +34,7 @@ export function Sheet({ title, onClose, height, children }: Props): ReactNode {
   const tone = use(ToneContext);
   const reportOpen = use(SheetOpenContext);
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const modal = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -43,13 +45,13 @@ export function Sheet({ title, onClose, height, children }: Props): ReactNode {
   }, [reportOpen]);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isFocused) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, [isFocused, onClose]);
 
   const Body = height ? View : BottomSheetView;
   return (

@@ -21,7 +21,7 @@ export function Tag({ label, icon, opens, isWhite, style }: Props): ReactNode {
     <ToneContext value={isWhite ? 'light' : 'dark'}>
       <View style={[styles.tag, isWhite && styles.white, style]}>
         {icon && <Icon name={icon} size={15} />}
-        <Text variant="captionStrong" confined>
+        <Text variant="captionStrong" confined numberOfLines={1}>
           {label}
         </Text>
         {opens && <Icon name="chevron-forward" size={13} />}

@@ -35,7 +35,7 @@ export function useExportCard(onExported: (draft: CardDraft) => void): Exclusive
     if (result.status === 'denied') {
       return showToast(
         'failure',
-        'Tideline may not add to your library. You can still share the card.',
+        'Tideline isn’t allowed to add to your library. You can still share the card.',
         { label: 'Settings', onPress: openSettings },
       );
     }

@@ -19,6 +19,9 @@ import { countOf, spelledOut } from '@/lib/words';
 import { useRound } from '../api/drift.queries';
 import { ACTIONS, ROUND_SIZE, type Action } from '../engine/actions';
 
+/** On a phone with less room than this, the figures come first. */
+const SMALLEST_FAN = 120;
+
 const OUTCOMES: Record<Action, string> = {
   keep: 'Kept',
   favorite: 'Favorited',
@@ -110,7 +113,7 @@ function Fan({ photos }: { photos: Photo[] }): ReactNode {
     { photo: right, side: 1 },
     { photo: front, side: 0 },
   ];
-  if (!front) return null;
+  if (!front || height < SMALLEST_FAN) return null;
   return (
     <View aria-hidden style={[styles.fan, { height }]}>
       {hand.map(

@@ -4,19 +4,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { Tag } from '@/components/ui/Tag';
-import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { HeartBadge } from '@/features/photos/components/HeartBadge';
-import { Thumbnail } from '@/features/photos/components/Thumbnail';
 import { assetIdsOf, isLoved, type Photo } from '@/features/photos/engine/photo';
-import { aspectOf } from '@/lib/geometry';
-import { haptics } from '@/lib/haptics';
+import { useStackNavigation } from '@/lib/routes';
 import { SECOND } from '@/lib/time';
-import { colors, radii, spacing } from '@/lib/tokens';
+import { spacing } from '@/lib/tokens';
 import { countOf } from '@/lib/words';
 
 import type { Decision } from '../engine/actions';
+import { ComparedShot } from './ComparedShot';
 
 interface Props {
   card: Photo;
@@ -27,6 +23,7 @@ interface Props {
 }
 
 export function SimilarSheet({ card, shots, onDecide, onClose }: Props): ReactNode {
+  const navigation = useStackNavigation();
   const [keptIds, setKeptIds] = useState(() =>
     assetIdsOf(shots.filter((shot) => shot.id === card.id || isLoved(shot) || shot.isKept)),
   );
@@ -57,7 +54,13 @@ export function SimilarSheet({ card, shots, onDecide, onClose }: Props): ReactNo
         renderItem={({ item: row }) => (
           <View style={styles.row}>
             {row.shots.map((shot) => (
-              <Shot
+              <ComparedShot
+                onZoom={() =>
+                  navigation.navigate('Viewer', {
+                    assetIds: assetIdsOf(cardFirst),
+                    startId: shot.assetId,
+                  })
+                }
                 key={shot.assetId}
                 shot={shot}
                 number={cardFirst.indexOf(shot) + 1}
@@ -98,51 +101,9 @@ function rowsOf(shots: Photo[]): { shots: Photo[]; columns: number }[] {
   return [{ shots: shots.slice(0, 2), columns: 2 }, ...rest];
 }
 
-interface ShotProps {
-  shot: Photo;
-  number: number;
-  columns: number;
-  isKept: boolean;
-  onToggle(): void;
-}
-
-function Shot({ shot, number, columns, isKept, onToggle }: ShotProps): ReactNode {
-  return (
-    <Tappable
-      role="checkbox"
-      aria-label={`Keep shot ${number}`}
-      aria-checked={isKept}
-      style={[styles.ring, { width: `${100 / columns}%` }, isKept && styles.keptRing]}
-      onPress={() => {
-        haptics.select();
-        onToggle();
-      }}
-    >
-      <Thumbnail assetId={shot.assetId} style={[styles.shot, { aspectRatio: aspectOf(shot) }]}>
-        <Tag
-          isWhite={isKept}
-          icon={isKept ? 'checkmark-circle' : 'trash-outline'}
-          label={isKept ? 'Keep' : 'Mark'}
-          style={styles.tag}
-        />
-        {isLoved(shot) && <HeartBadge side="right" edge="top" />}
-      </Thumbnail>
-    </Tappable>
-  );
-}
-
 const styles = StyleSheet.create({
   note: { paddingHorizontal: spacing.lg },
   shots: { padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-  ring: {
-    padding: 3,
-    borderWidth: 2,
-    borderColor: colors.raised,
-    borderRadius: radii.lg,
-  },
-  keptRing: { borderColor: colors.white },
-  shot: { width: '100%', minHeight: 64, borderRadius: radii.md },
-  tag: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   foot: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 });

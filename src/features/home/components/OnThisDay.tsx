@@ -1,7 +1,9 @@
+import { clamp, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -16,6 +18,8 @@ import { colors, radii, spacing } from '@/lib/tokens';
 
 const RESTING_HEIGHT = 80;
 const OPEN_HEIGHT = 132;
+const NARROWEST_TILE = 94;
+const WIDEST_TILE = 230;
 
 interface Props {
   today: Day;
@@ -25,6 +29,13 @@ interface Props {
 }
 
 export function OnThisDay({ today, years, openness }: Props): ReactNode {
+  // A few photos share the width, in place of leaving most of the panel blank.
+  const room = useSafeAreaFrame().width - (years.length + 1) * spacing.lg;
+  const tileWidth = clamp(
+    room / sumBy(years, ({ photos }) => photos.length) - 2,
+    NARROWEST_TILE,
+    WIDEST_TILE,
+  );
   return (
     <View>
       <SectionTitle title="On this day" note={monthAndDate(today)} style={styles.title} />
@@ -33,7 +44,7 @@ export function OnThisDay({ today, years, openness }: Props): ReactNode {
         testID="on this day"
         data={years}
         keyExtractor={({ year }) => String(year)}
-        renderItem={({ item }) => <Year group={item} openness={openness} />}
+        renderItem={({ item }) => <Year group={item} tileWidth={tileWidth} openness={openness} />}
         initialNumToRender={4}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
@@ -44,7 +55,12 @@ export function OnThisDay({ today, years, openness }: Props): ReactNode {
   );
 }
 
-function Year({ group, openness }: { group: YearGroup; openness: SharedValue<number> }): ReactNode {
+interface YearProps extends Pick<Props, 'openness'> {
+  group: YearGroup;
+  tileWidth: number;
+}
+
+function Year({ group, tileWidth, openness }: YearProps): ReactNode {
   const { year, days, place, photos, hasMore } = group;
   const openDay = useOpenDay();
   // The window grows and the tiles don't, because a resized image is loaded again.
@@ -64,7 +80,11 @@ function Year({ group, openness }: { group: YearGroup; openness: SharedValue<num
       </View>
       <Animated.View style={[styles.window, growth]}>
         {photos.map((photo) => (
-          <PhotoTile key={photo.assetId} photo={photo} style={styles.tile} />
+          <PhotoTile
+            key={photo.assetId}
+            photo={photo}
+            style={[styles.tile, { width: tileWidth }]}
+          />
         ))}
         {hasMore && (
           <Tappable
@@ -106,7 +126,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
-  tile: { width: 94, height: OPEN_HEIGHT },
+  tile: { width: NARROWEST_TILE, height: OPEN_HEIGHT },
   seeAll: {
     backgroundColor: colors.fill,
     alignItems: 'center',

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -80,17 +80,14 @@ export function Panel({
     sheet.current?.snapToIndex(RESTING);
   }
 
-  const renderHandle = useCallback(
-    () => (
-      <Tappable
-        aria-label={isOpen ? 'Lower the panel' : 'Raise the panel'}
-        onPress={() => sheet.current?.snapToIndex(isOpen ? RESTING : OPEN)}
-        style={styles.handle}
-      >
-        <Grabber />
-      </Tappable>
-    ),
-    [isOpen],
+  const renderHandle = (): ReactNode => (
+    <Tappable
+      aria-label={isOpen ? 'Lower the panel' : 'Raise the panel'}
+      onPress={() => sheet.current?.snapToIndex(isOpen ? RESTING : OPEN)}
+      style={styles.handle}
+    >
+      <Grabber />
+    </Tappable>
   );
 
   const { date, onThisDay, collection, suggestions } = edition;

@@ -12,6 +12,7 @@ const TALL = { width: 2160, height: 3840 };
 
 const shot = (size, facts) => ({
   ...size,
+  id: 2,
   orientation: orientationOf(size),
   day: '2021-07-09',
   lat: null,
@@ -46,6 +47,10 @@ test('Cover and Masthead take turns', () => {
     'masthead',
     'cover',
   ]);
+});
+
+test('a Masthead can lead', () => {
+  expect(layoutsOf([shot(PORTRAIT, { id: 1 })])).toEqual(['masthead']);
 });
 
 test('a name too long for a masthead gets a Cover', () => {

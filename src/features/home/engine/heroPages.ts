@@ -30,11 +30,12 @@ export function planPages(photos: DatedPhoto[], frame: Size, hemisphere: Hemisph
     const lastFullBleed = pages.findLast(
       ({ layout }) => layout === 'cover' || layout === 'masthead',
     );
-    const isMastheadsTurn =
-      lastFullBleed?.layout === 'cover' && mastheadSize(title, frame) >= SMALLEST_MASTHEAD;
+    // Which of the two starts goes by the photo, so that either can lead.
+    const isMastheadsTurn = lastFullBleed ? lastFullBleed.layout === 'cover' : photo.id % 2 === 1;
+    const fitsMasthead = mastheadSize(title, frame) >= SMALLEST_MASTHEAD;
 
     const byShape = layoutByShape(photo, frame);
-    const layout = byShape === 'cover' && isMastheadsTurn ? 'masthead' : byShape;
+    const layout = byShape === 'cover' && isMastheadsTurn && fitsMasthead ? 'masthead' : byShape;
     const previous = pages.at(-1);
     pages.push({
       photo,

@@ -27,6 +27,7 @@ const PAGE_WITHOUT_PICTURES = 634;
 export function Shoreline({ isEmpty }: { isEmpty?: boolean }): ReactNode {
   const frame = useSafeAreaFrame();
   const tallness = clamp((frame.height - PAGE_WITHOUT_PICTURES) / TALLEST, 0.4, 1.2);
+  if (!isEmpty && frame.height < PAGE_WITHOUT_PICTURES) return null;
 
   const scenes = SCENES.map(({ source, width, height }) => (
     <View key={height} style={[styles.scene, { width, height: height * tallness }]}>

@@ -45,6 +45,20 @@ export async function readCollection(reader: Reader, date: Day): Promise<DailyCo
   return json ? (JSON.parse(json) as DailyCollection) : null;
 }
 
+/** A collection that fell short, as under limited access, while a whole one could now be made. */
+export async function isOutgrown(
+  reader: Reader,
+  collection: DailyCollection,
+  today: Day,
+): Promise<boolean> {
+  if (collection.assetIds.length >= SMALLEST_COLLECTION) return false;
+  const fresh = await readBestShots(reader, today, {
+    where: isFreshOn(today),
+    limit: SMALLEST_COLLECTION,
+  });
+  return fresh.length === SMALLEST_COLLECTION;
+}
+
 /** Frees the photos that the user never saw, for the collection that takes its place. */
 export async function discardCollection(tx: Transaction, date: Day): Promise<void> {
   const collection = await readCollection(tx, date);

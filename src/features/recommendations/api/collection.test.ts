@@ -158,3 +158,13 @@ test('the reason stays true when photos leave the collection', async () => {
   await mark(phone, ...idsOf(await openHome(phone)).slice(2));
   expect((await openHome(phone)).collection.reason).toBe('From 2 different days, 6 years ago');
 });
+
+test('a short collection is replaced once wider access can fill one', async () => {
+  const phone = await newPhone(daily('a', 30));
+  phone.library.setAccess('limited', ['a1', 'a2']);
+  await rescan(phone);
+  await openHome(phone);
+  phone.library.setAccess('full');
+  await rescan(phone);
+  expect(idsOf(await openHome(phone))).toHaveLength(12);
+});

@@ -15,6 +15,7 @@ import type { Uses } from '@/services/services';
 import { readBestShots, readCensus } from './candidates.api';
 import {
   discardCollection,
+  isOutgrown,
   makeCollection,
   readCollection,
   type DailyCollection,
@@ -67,7 +68,8 @@ export function prepareToday(
 
     const collectionBasis = basisOf(settings.firstIndex !== 'running');
     let collection = await readVisibleCollection(tx, today);
-    const needsCollection = collection?.basis !== collectionBasis;
+    const needsCollection =
+      collection?.basis !== collectionBasis || (await isOutgrown(tx, collection, today));
     if (needsCollection) {
       await discardCollection(tx, today);
       await makeCollection(tx, await getCensus(), occasion, collectionBasis);

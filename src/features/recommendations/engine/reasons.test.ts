@@ -24,7 +24,11 @@ test.each([
   ['From one day, 10 years ago', [seen('2016-06-01')]],
   [
     '2 you haven’t seen here yet',
-    [seen('2027-01-07', { surfacedOn: null }), seen('2027-01-07', { surfacedOn: null })],
+    [
+      seen('2020-06-01'),
+      seen('2027-01-07', { surfacedOn: null }),
+      seen('2027-01-07', { surfacedOn: null }),
+    ],
   ],
 ])('"%s" is among the reasons given when it is true', (reason, photos) => {
   const occasion = { today: '2027-01-07', hemisphere: 'north', random: seededRandom() };

@@ -35,6 +35,7 @@ const manyCountries: Reason = (photos, { today }) => {
 
 const unseenCount: Reason = (photos) => {
   const unseen = photos.filter((photo) => !photo.surfacedOn).length;
+  if (unseen > 1 && unseen === photos.length) return 'None of these has come up here yet';
   return unseen > 1 ? `${unseen} you haven’t seen here yet` : null;
 };
 

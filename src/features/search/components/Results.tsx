@@ -19,12 +19,19 @@ interface Props {
   question: string;
   filter: PhotoFilter;
   onClear(): void;
+  onResultsChange(hasResults: boolean): void;
 }
 
-export function Results({ question, filter, onClear }: Props): ReactNode {
+export function Results({ question, filter, onClear, onResultsChange }: Props): ReactNode {
   const query = useListing({ surface: 'search', filter, groupBy: 'year' });
   const grid = useRef<FlashListRef<GridRow>>(null);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
+  const hasResults = !!query.data?.total;
+  useEffect(() => {
+    onResultsChange(hasResults);
+    return () => onResultsChange(false);
+  }, [hasResults, onResultsChange]);
 
   if (!query.data) return <Pending what="the results" query={query} />;
   if (query.data.total === 0) {

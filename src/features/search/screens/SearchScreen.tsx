@@ -36,6 +36,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
   const gate = useProGate();
   const sortInDrift = useSortInDrift();
   const [criteria, setCriteria] = useState(NO_CRITERIA);
+  const [hasResults, setHasResults] = useState(false);
   const [openChip, setOpenChip] = useState<keyof SearchChips | null>(null);
 
   const sentChips = route.params?.chips;
@@ -58,7 +59,12 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
     if (question) {
       if (!filter) return <Pending what="the results" query={vocabulary} />;
       return (
-        <Results question={question} filter={filter} onClear={() => setCriteria(NO_CRITERIA)} />
+        <Results
+          onResultsChange={setHasResults}
+          question={question}
+          filter={filter}
+          onClear={() => setCriteria(NO_CRITERIA)}
+        />
       );
     }
     if (!shelves.data) return <Pending what="your places and years" query={shelves} />;
@@ -78,7 +84,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
         <TabTitle
           title="Search"
           action={
-            !!question &&
+            hasResults &&
             filter && (
               <TextButton
                 label="Sort in Drift"

@@ -10,6 +10,7 @@ import type { LayoutProps } from './layoutProps';
 import { DateLine, DisplayText, PagePhoto, Stage, Titling } from './parts';
 
 const FRAME_WIDTH = 6;
+const SMALLEST_TITLE = 15;
 const LABEL_ROOM = 110;
 
 /** Matted and framed on a gallery wall. The variant hangs unframed on a dark one. */
@@ -23,7 +24,13 @@ export function Print(page: LayoutProps): ReactNode {
   const indent = isVariant
     ? Math.min(spacing.xl, (frame.width - photoSize.width) / 2 - mat - spacing.lg)
     : 0;
-  const size = sizeToFit(titleText(title), 'monoMedium', frame.width - 2 * spacing.lg - indent, 22);
+  const oneLine = sizeToFit(
+    titleText(title),
+    'monoMedium',
+    frame.width - 2 * spacing.lg - indent,
+    22,
+  );
+  const size = Math.max(SMALLEST_TITLE, oneLine);
   return (
     <>
       <View
@@ -37,7 +44,12 @@ export function Print(page: LayoutProps): ReactNode {
           <PagePhoto page={page} style={photoSize} />
         </View>
         <Titling page={page} style={isVariant ? { paddingLeft: indent } : styles.centered}>
-          <DisplayText font={fonts.monoMedium} size={size} lineHeight={1.35}>
+          <DisplayText
+            font={fonts.monoMedium}
+            size={size}
+            lineHeight={1.35}
+            style={!isVariant && styles.centeredText}
+          >
             {titleText(title)}
           </DisplayText>
           <DateLine page={page} textStyle={styles.date} />
@@ -52,5 +64,6 @@ const styles = StyleSheet.create({
   mat: { backgroundColor: colors.white, boxShadow: `0 14px 24px ${shade(0.22)}` },
   framed: { borderWidth: FRAME_WIDTH, borderColor: colors.ink },
   centered: { alignItems: 'center' },
+  centeredText: { textAlign: 'center' },
   date: { marginTop: spacing.xs, fontFamily: fonts.mono, fontSize: 13, opacity: 0.7 },
 });
