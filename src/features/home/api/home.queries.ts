@@ -11,7 +11,7 @@ import { useIndexer } from '@/features/indexing/api/indexing.queries';
 import { assetIdsOf } from '@/features/photos/engine/photo';
 import { useViewing } from '@/features/photos/store/viewing';
 import { useHemisphere } from '@/features/preferences/api/settings.queries';
-import { prepareToday, readEdition, type Edition } from '@/features/recommendations/api/today.api';
+import { prepareToday, type Edition } from '@/features/recommendations/api/today.api';
 import { VISIBILITY_TOPICS } from '@/lib/queries';
 import { useServices, useToday } from '@/services/context';
 
@@ -21,8 +21,7 @@ export function useEdition(): UseQueryResult<Edition> {
   const indexer = useIndexer();
   const query = useQuery({
     queryKey: ['edition', useToday(), useHemisphere()],
-    queryFn: async () =>
-      readEdition(services.db, await prepareToday(services, { isForeground: false })),
+    queryFn: () => prepareToday(services, { isForeground: false }),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { reads: [...VISIBILITY_TOPICS, 'names', 'hero'] },

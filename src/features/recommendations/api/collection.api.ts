@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
 
 import { readColumn, type Reader, type Transaction } from '@/db/query';
-import { randomOrder } from '@/features/photos/api/photos.api';
+import { countPhotos, randomOrder } from '@/features/photos/api/photos.api';
 import { forgetSurfaced, recordSurfaced } from '@/features/photos/api/shown.api';
+import { IN_REACH } from '@/features/photos/api/visibility.sql';
 import { assetIdsOf, type DatedPhoto } from '@/features/photos/engine/photo';
 import type { Day } from '@/lib/days';
 import type { PhotoFilter } from '@/lib/photoFilter';
@@ -16,6 +17,8 @@ import { reasonFor } from '../engine/reasons';
 import { collectionSize, rankSubjects, SMALLEST_COLLECTION } from '../engine/subjects';
 
 const CANDIDATES = 300;
+const FEW_UNLOCATED = 500;
+const THEMES_BY_PLACE = ['city', 'season'];
 const MIX = { theme: 'mix', title: { lead: 'From your', accent: 'library' } };
 
 export interface DailyCollection {
@@ -104,7 +107,11 @@ async function choosePhotos(reader: Reader, census: Tally[], occasion: Occasion)
     sql`SELECT trim(titleLead || ' ' || titleAccent) FROM DailyCollection
       WHERE ${isWithinTitleRest(today)}`,
   );
+  // Locations are read newest first, so until most are in, these themes would find only recent photos.
+  const arePlacesKnown =
+    (await countPhotos(reader, sql`NOT p.isLocationRead AND ${IN_REACH}`)) < FEW_UNLOCATED;
   for (const subject of rankSubjects(census, restingTitles, occasion)) {
+    if (!arePlacesKnown && THEMES_BY_PLACE.includes(subject.theme)) continue;
     const photos = await pickFresh(subject.filter);
     if (photos.length >= SMALLEST_COLLECTION) return { ...subject, photos };
   }

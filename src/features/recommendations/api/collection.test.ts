@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { burst, daily, KYOTO, LISBON, photo, series, SYDNEY } from '@test/builders';
 import { favorite, mark, openHome, openHomeDaily, rowsOf } from '@test/data';
+import { fails } from '@test/faults';
 import { indexedPhone, newPhone, rescan } from '@test/phone';
 import { intersection, uniq } from 'es-toolkit';
 
@@ -167,4 +168,13 @@ test('a short collection is replaced once wider access can fill one', async () =
   phone.library.setAccess('full');
   await rescan(phone);
   expect(idsOf(await openHome(phone))).toHaveLength(12);
+});
+
+test('while locations are coming in, the first day is not about the newest photos', async () => {
+  const newest = daily('new', 12, '2026-12-20');
+  const phone = await newPhone([...newest, ...daily('old', 600)]);
+  phone.library.getLocation = (assetId) =>
+    assetId.startsWith('new') ? Promise.resolve(null) : fails();
+  await rescan(phone);
+  expect(intersection(idsOf(await openHome(phone)), assetIdsOf(newest))).toEqual([]);
 });

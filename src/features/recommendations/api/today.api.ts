@@ -50,13 +50,13 @@ export interface Edition {
 }
 
 /**
- * Makes whatever today still lacks, and resolves to the date. A foreground also draws a new hero;
+ * Makes whatever today still lacks, and reads it. A foreground also draws a new hero;
  * otherwise the hero changes only when it has to.
  */
 export function prepareToday(
   { db, clock, locale, random }: Uses<'db' | 'clock' | 'locale' | 'random'>,
   { isForeground }: { isForeground: boolean },
-): Promise<Day> {
+): Promise<Edition> {
   return db.write(async (tx) => {
     const today = todayOn(clock);
     const settings = await readSettings(tx);
@@ -75,7 +75,7 @@ export function prepareToday(
       await makeCollection(tx, await getCensus(), occasion, collectionBasis);
       collection = await readVisibleCollection(tx, today);
     }
-    if (!collection) return today;
+    if (!collection) return readEdition(tx, today);
 
     const hasHero = intersection(collection.heroIds, assetIdsOf(collection.photos)).length > 0;
     if (isForeground || !hasHero) await redrawHero(tx, collection, occasion);
@@ -85,11 +85,11 @@ export function prepareToday(
     if (needsCollection || (await readSuggestions(tx, today))?.basis !== basis) {
       await makeSuggestions(tx, { census: await getCensus(), collection }, occasion, basis);
     }
-    return today;
+    return readEdition(tx, today);
   });
 }
 
-export async function readEdition(reader: Reader, date: Day): Promise<Edition> {
+async function readEdition(reader: Reader, date: Day): Promise<Edition> {
   const collection = await readVisibleCollection(reader, date);
   const sameDate = await readBestShots(reader, date, { filter: { days: anniversariesOf(date) } });
   return {
