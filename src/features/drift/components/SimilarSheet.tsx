@@ -11,8 +11,8 @@ import { SECOND } from '@/lib/time';
 import { spacing } from '@/lib/tokens';
 import { countOf } from '@/lib/words';
 
-import type { Decision } from '../engine/actions';
 import { ComparedShot } from './ComparedShot';
+import type { Decision } from '../engine/actions';
 
 interface Props {
   card: Photo;
