@@ -160,7 +160,9 @@ CREATE TABLE DriftAction (
   -- Actions with one number are undone together.
   step INTEGER NOT NULL,
   -- JSON: what Undo has to put back.
-  before TEXT NOT NULL
+  before TEXT NOT NULL,
+  filename TEXT NOT NULL,
+  creationTime INTEGER
 );
 CREATE INDEX DriftActionsByPhoto ON DriftAction (assetId);
 CREATE INDEX DriftActionsByDay ON DriftAction (day, step);

@@ -62,8 +62,8 @@ export function recordStep(
     const day = todayOn(clock);
     const rows = decisions.map((decision) => ({ ...decision, id: newId() }));
     await tx.run(sql`
-      INSERT INTO DriftAction (id, assetId, action, at, day, step, before)
-      SELECT decision.id, assetId, action, ${at}, ${day},
+      INSERT INTO DriftAction (id, assetId, filename, creationTime, action, at, day, step, before)
+      SELECT decision.id, assetId, filename, creationTime, action, ${at}, ${day},
         (SELECT coalesce(max(step), 0) + 1 FROM DriftAction WHERE day = ${day}),
         json_object('wasFavorite', p.isFavorite, 'mark', json((
           SELECT json_object('state', state, 'markedAt', markedAt)

@@ -18,10 +18,10 @@ const STANDING = sql`(
   ${VISIBILITY_RULE},
   EXISTS (SELECT 1 FROM ReviewItem decision WHERE ${IS_ABOUT_THIS_PHOTO} AND state = 'pending'),
   EXISTS (SELECT 1 FROM Favorite decision WHERE ${IS_ABOUT_THIS_PHOTO}),
-  EXISTS (SELECT 1 FROM DriftAction WHERE assetId = p.assetId AND action = 'keep'),
-  EXISTS (SELECT 1 FROM DriftAction WHERE assetId = p.assetId AND action != 'skip')
+  EXISTS (SELECT 1 FROM DriftAction decision WHERE ${IS_ABOUT_THIS_PHOTO} AND action = 'keep'),
+  EXISTS (SELECT 1 FROM DriftAction decision WHERE ${IS_ABOUT_THIS_PHOTO} AND action != 'skip')
     OR EXISTS (SELECT 1 FROM ReviewItem decision WHERE ${IS_ABOUT_THIS_PHOTO}),
-  (SELECT max(at) FROM DriftAction WHERE assetId = p.assetId AND action = 'skip'))`;
+  (SELECT max(at) FROM DriftAction decision WHERE ${IS_ABOUT_THIS_PHOTO} AND action = 'skip'))`;
 
 /**
  * Copies what follows from the user's decisions onto the index rows in `scope`, so that no read

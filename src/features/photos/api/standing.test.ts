@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { burst, photo } from '@test/builders';
-import { favorite, idsOn, mark, stored } from '@test/data';
+import { favorite, idsOn, mark, rowsOf, stored } from '@test/data';
 import { indexedPhone, rescan } from '@test/phone';
 
 import { recordStep } from '@/features/drift/api/steps.api';
@@ -45,11 +45,12 @@ test('a favorite stays one after a crop', async () => {
   expect(await stored(phone, 'a')).toMatchObject({ width: 2000, isFavorite: true });
 });
 
-test('a photo that takes over an id inherits no favorite and no mark', async () => {
+test('a photo that takes over an id inherits no decision', async () => {
   const phone = await indexedPhone([photo('a')]);
-  await favorite(phone, 'a');
+  await recordStep(phone, [{ assetId: 'a', action: 'favorite' }]);
   await mark(phone, 'a');
   phone.library.add([photo('a', '2024-02-02', { filename: 'other.jpg' })]);
   await rescan(phone);
   expect(await stored(phone, 'a')).toMatchObject({ isFavorite: false, isMarked: false });
+  expect(await rowsOf(phone, 'PhotoIndex')).toMatchObject([{ isSorted: 0 }]);
 });

@@ -8,7 +8,6 @@ import { Scrim } from '@/components/ui/Scrim';
 import { Text } from '@/components/ui/Text';
 import { useRestorePhotos, useToggleFavorite } from '@/features/photos/api/decisions.queries';
 import { usePhoto } from '@/features/photos/api/photos.queries';
-import type { Photo } from '@/features/photos/engine/photo';
 import { dateOf, shortPlace } from '@/features/photos/engine/photoLabels';
 import { useSharePhoto } from '@/features/photos/hooks/useSharePhoto';
 import { useIsUnlocked, useProGate } from '@/features/pro/api/pro.queries';
