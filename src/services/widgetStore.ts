@@ -1,4 +1,4 @@
-export interface WidgetEntry {
+interface WidgetEntry {
   /** The name of a file in the store. */
   image: string;
   /** Either line may be empty. */
