@@ -1,7 +1,8 @@
 import { assetIdsOf } from '@/features/photos/engine/photo';
-import type { Day } from '@/lib/days';
+import { todayOn } from '@/lib/time';
 import { countOf } from '@/lib/words';
 import type { LibraryAccess } from '@/services/photoLibrary';
+import type { Uses } from '@/services/services';
 import { FakeLibrary } from '@test/fakes/fakeLibrary';
 
 import { ask } from './prompts';
@@ -11,7 +12,6 @@ type Level = LibraryAccess['level'];
 
 /** What a phone's own library would remember between launches. */
 interface Memory {
-  installedOn: Day;
   level: Level;
   /** Limited access covers every nth photo. */
   stride: number;
@@ -19,13 +19,12 @@ interface Memory {
 }
 
 /** The sample photos, behind prompts that can be accepted or refused. */
-export function createBrowserLibrary(today: Day): {
+export function createBrowserLibrary({ clock, appState }: Uses<'clock' | 'appState'>): {
   library: FakeLibrary;
   setAccess(level: Level): void;
 } {
   const stored = JSON.parse(localStorage.getItem('library') ?? '{}') as Partial<Memory>;
   const memory: Memory = {
-    installedOn: today,
     level: 'unasked',
     stride: 16,
     deletedIds: [],
@@ -34,7 +33,7 @@ export function createBrowserLibrary(today: Day): {
   const remember = (change: Partial<Memory>): void =>
     localStorage.setItem('library', JSON.stringify(Object.assign(memory, change)));
 
-  const assets = sampleAssets(memory.installedOn);
+  const assets = sampleAssets(todayOn(clock));
   const selectedIds = (): string[] =>
     assetIdsOf(assets).filter((_, index) => index % memory.stride === 0);
   const library = new FakeLibrary(assets);
@@ -44,6 +43,10 @@ export function createBrowserLibrary(today: Day): {
   }
   library.remove(memory.deletedIds);
   setAccess(memory.level);
+  // The samples that are dated from today follow the clock, so On this day is never empty.
+  appState.subscribe(() =>
+    library.add(sampleAssets(todayOn(clock)).filter(({ assetId }) => library.has(assetId))),
+  );
 
   library.answers = {
     async access() {

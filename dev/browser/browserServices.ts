@@ -1,4 +1,3 @@
-import { todayOn } from '@/lib/time';
 import { clock } from '@/platform/clock';
 import { createDatabaseOpener } from '@/platform/database';
 import { locale } from '@/platform/locale';
@@ -18,7 +17,7 @@ import { samplePlaces } from '../samples/sampleLibrary';
 
 // The stand-in geocoder has no rate limit to sleep for.
 const kit = createDevKit(localStorage, { ...clock, sleep: () => delay(0) });
-const { library, setAccess } = createBrowserLibrary(todayOn(kit.clock));
+const { library, setAccess } = createBrowserLibrary(kit);
 
 const links = new FakeLinks();
 links.open = (url) => ask(`A phone would open ${url}`, { OK: undefined });
