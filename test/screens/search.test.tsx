@@ -103,6 +103,12 @@ test('results can be sorted in Drift', async () => {
   expect(photoIn('cards')).toBe('nowhere');
 });
 
+test('with no results, there is nothing to sort in Drift', async () => {
+  await openSearch();
+  await type('Search photos', 'atlantis');
+  expect(screen.queryByText('Sort in Drift')).toBeNull();
+});
+
 test('with place names off, Search offers to turn them on', async () => {
   await launch(await freshInstall(LIBRARY));
   await tap('Continue');

@@ -1,7 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { PHOTO_TOPICS } from '@/features/photos/api/photos.queries';
+import { PHOTO_TOPICS, useListing, type Listed } from '@/features/photos/api/photos.queries';
+import type { PhotoFilter } from '@/lib/photoFilter';
 import type { Hemisphere } from '@/lib/seasons';
 import { useServices } from '@/services/context';
 
@@ -27,4 +33,8 @@ export function useShelves(): UseQueryResult<Shelves> {
     subscribed: useIsFocused(),
     meta: { reads: PHOTO_TOPICS },
   });
+}
+
+export function useResults(filter: PhotoFilter): UseInfiniteQueryResult<Listed> {
+  return useListing({ surface: 'search', filter, groupBy: 'year' });
 }

@@ -7,31 +7,25 @@ import { Message } from '@/components/ui/Message';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useListing } from '@/features/photos/api/photos.queries';
 import { PhotoGrid } from '@/features/photos/components/PhotoGrid';
 import type { GridRow } from '@/features/photos/engine/gridRows';
 import type { PhotoFilter } from '@/lib/photoFilter';
 import { palettes, spacing } from '@/lib/tokens';
 import { countOf } from '@/lib/words';
 
+import { useResults } from '../api/search.queries';
+
 interface Props {
   /** What was asked, in words. A new question starts at the top. */
   question: string;
   filter: PhotoFilter;
   onClear(): void;
-  onResultsChange(hasResults: boolean): void;
 }
 
-export function Results({ question, filter, onClear, onResultsChange }: Props): ReactNode {
-  const query = useListing({ surface: 'search', filter, groupBy: 'year' });
+export function Results({ question, filter, onClear }: Props): ReactNode {
+  const query = useResults(filter);
   const grid = useRef<FlashListRef<GridRow>>(null);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
-
-  const hasResults = !!query.data?.total;
-  useEffect(() => {
-    onResultsChange(hasResults);
-    return () => onResultsChange(false);
-  }, [hasResults, onResultsChange]);
 
   if (!query.data) return <Pending what="the results" query={query} />;
   if (query.data.total === 0) {

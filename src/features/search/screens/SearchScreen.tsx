@@ -6,10 +6,8 @@ import { Field } from '@/components/ui/Field';
 import { Pending } from '@/components/ui/Pending';
 import { Screen } from '@/components/ui/Screen';
 import { TabTitle } from '@/components/ui/TabTitle';
-import { TextButton } from '@/components/ui/TextButton';
 import { useHemisphere } from '@/features/preferences/api/settings.queries';
 import { useProGate } from '@/features/pro/api/pro.queries';
-import { useSortInDrift } from '@/features/pro/hooks/useSortInDrift';
 import type { SearchChips, TabProps } from '@/lib/routes';
 import { spacing } from '@/lib/tokens';
 
@@ -17,9 +15,9 @@ import { useShelves, useVocabulary } from '../api/search.queries';
 import { Browse } from '../components/Browse';
 import { CHIP_NAMES, ChipSheet } from '../components/ChipSheet';
 import { Results } from '../components/Results';
+import { SortResultsButton } from '../components/SortResultsButton';
 import {
   chipLabels,
-  deckFilter,
   describeCriteria,
   LONGEST_QUERY,
   searchFilter,
@@ -34,9 +32,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
   const vocabulary = useVocabulary(hemisphere);
   const shelves = useShelves();
   const gate = useProGate();
-  const sortInDrift = useSortInDrift();
   const [criteria, setCriteria] = useState(NO_CRITERIA);
-  const [hasResults, setHasResults] = useState(false);
   const [openChip, setOpenChip] = useState<keyof SearchChips | null>(null);
 
   const sentChips = route.params?.chips;
@@ -59,12 +55,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
     if (question) {
       if (!filter) return <Pending what="the results" query={vocabulary} />;
       return (
-        <Results
-          onResultsChange={setHasResults}
-          question={question}
-          filter={filter}
-          onClear={() => setCriteria(NO_CRITERIA)}
-        />
+        <Results question={question} filter={filter} onClear={() => setCriteria(NO_CRITERIA)} />
       );
     }
     if (!shelves.data) return <Pending what="your places and years" query={shelves} />;
@@ -83,17 +74,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactNode {
       <View style={styles.head}>
         <TabTitle
           title="Search"
-          action={
-            hasResults &&
-            filter && (
-              <TextButton
-                label="Sort in Drift"
-                onPress={() =>
-                  sortInDrift({ title: question, filter: deckFilter(criteria, filter) })
-                }
-              />
-            )
-          }
+          action={!!question && filter && <SortResultsButton criteria={criteria} filter={filter} />}
         />
         <Field
           searches
