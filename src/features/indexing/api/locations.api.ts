@@ -6,6 +6,7 @@ import { tableOf, type Reader, type Transaction } from '@/db/query';
 import { matches, withIds } from '@/features/photos/api/filter.sql';
 import { countPhotos, readRowIds } from '@/features/photos/api/photos.api';
 import { refreshStanding } from '@/features/photos/api/standing.api';
+import { IN_REACH } from '@/features/photos/api/visibility.sql';
 import { writeSettings } from '@/features/preferences/api/settings.api';
 import { inTime } from '@/lib/async';
 import { cellOf, isRealLocation, type Coordinates } from '@/lib/geo';
@@ -18,7 +19,7 @@ import { DATE_COLUMNS, dateAtPlace } from '../engine/photoDate';
 const BATCH_SIZE = 250;
 const MOST_STALLS = 3;
 
-const TO_LOCATE = sql`NOT p.isLocationRead AND NOT p.isOutOfReach AND p.awaits IS NOT 'albums'`;
+const TO_LOCATE = sql`NOT p.isLocationRead AND ${IN_REACH} AND p.awaits IS NOT 'albums'`;
 
 interface UnlocatedRow {
   id: number;
