@@ -5,7 +5,7 @@ import { loadAsync } from 'expo-font';
 import { showFailure } from './components/ui/toast';
 import { accessQuery } from './features/indexing/api/indexing.queries';
 import { settingsQuery } from './features/preferences/api/settings.queries';
-import { prepareToday } from './features/recommendations/api/today.api';
+import { startVisit } from './features/recommendations/api/today.api';
 import { inTime } from './lib/async';
 import { FONT_FILES } from './lib/fontFiles';
 import { createQueryClient } from './lib/queries';
@@ -30,6 +30,6 @@ export async function startApp(services: Services): Promise<StartedApp> {
   const runtime = { ...services, db, lifecycle: createLifecycle(services.appState) };
   await client.fetchQuery(settingsQuery(db));
   // A launch is a foreground. If this fails, Home shows what it had, or says why it can't.
-  await prepareToday(runtime, { isForeground: true }).catch(noop);
+  await startVisit(runtime).catch(noop);
   return { runtime, client };
 }

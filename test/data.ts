@@ -5,7 +5,7 @@ import { markForDeletion } from '@/features/photos/api/marks.api';
 import { readListedPhotos, readPhotos } from '@/features/photos/api/photos.api';
 import { visibleOn, type Surface } from '@/features/photos/api/visibility.sql';
 import { assetIdsOf } from '@/features/photos/engine/photo';
-import { prepareToday } from '@/features/recommendations/api/today.api';
+import { loadEdition, startVisit } from '@/features/recommendations/api/today.api';
 import type { PhotoFilter } from '@/lib/photoFilter';
 import { DAY } from '@/lib/time';
 
@@ -37,7 +37,8 @@ export function mark({ db, clock }: Phone, ...assetIds: string[]) {
 }
 
 export async function openHome(phone: Phone) {
-  return prepareToday(phone, { isForeground: true });
+  await startVisit(phone);
+  return loadEdition(phone);
 }
 
 /** Home on each of the next days, starting today. */

@@ -11,7 +11,7 @@ import { useIndexer } from '@/features/indexing/api/indexing.queries';
 import { assetIdsOf } from '@/features/photos/engine/photo';
 import { useViewing } from '@/features/photos/store/viewing';
 import { useHemisphere } from '@/features/preferences/api/settings.queries';
-import { prepareToday, type Edition } from '@/features/recommendations/api/today.api';
+import { loadEdition, startVisit, type Edition } from '@/features/recommendations/api/today.api';
 import { VISIBILITY_TOPICS } from '@/lib/queries';
 import { useServices, useToday } from '@/services/context';
 
@@ -21,7 +21,7 @@ export function useEdition(): UseQueryResult<Edition> {
   const indexer = useIndexer();
   const query = useQuery({
     queryKey: ['edition', useToday(), useHemisphere()],
-    queryFn: () => prepareToday(services, { isForeground: false }),
+    queryFn: () => loadEdition(services),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { reads: [...VISIBILITY_TOPICS, 'names', 'hero'] },
@@ -39,7 +39,7 @@ export function useEdition(): UseQueryResult<Edition> {
 export function useNewHeroOnForeground(): void {
   const services = useServices();
   const { mutate: redraw } = useMutation({
-    mutationFn: () => prepareToday(services, { isForeground: true }),
+    mutationFn: () => startVisit(services),
     meta: { writes: ['hero'], failure: 'Couldn’t pick new photos.' },
   });
   useEffect(

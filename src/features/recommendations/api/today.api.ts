@@ -1,6 +1,6 @@
 import { intersection, once } from 'es-toolkit';
 
-import type { Reader } from '@/db/query';
+import type { Reader, Transaction } from '@/db/query';
 import { readListedPhotos } from '@/features/photos/api/photos.api';
 import { visibleOnHome } from '@/features/photos/api/visibility.sql';
 import { anniversariesOf } from '@/features/photos/engine/anniversaries';
@@ -49,44 +49,56 @@ export interface Edition {
   suggestions: Suggestion[];
 }
 
-/**
- * Makes whatever today still lacks, and reads it. A foreground also draws a new hero;
- * otherwise the hero changes only when it has to.
- */
-export function prepareToday(
-  { db, clock, locale, random }: Uses<'db' | 'clock' | 'locale' | 'random'>,
-  { isForeground }: { isForeground: boolean },
-): Promise<Edition> {
-  return db.write(async (tx) => {
-    const today = todayOn(clock);
-    const settings = await readSettings(tx);
-    const hemisphere = resolveHemisphere(settings.hemisphere, locale.region());
-    const occasion = { today, hemisphere, random };
-    const getCensus = once(() => readCensus(tx, today));
-    const basisOf = (isFinal: boolean): string =>
-      `${hemisphere} ${isFinal ? 'final' : 'provisional'}`;
+type TodayServices = Uses<'db' | 'clock' | 'locale' | 'random'>;
 
-    const collectionBasis = basisOf(settings.firstIndex !== 'running');
-    let collection = await readVisibleCollection(tx, today);
-    const needsCollection =
-      collection?.basis !== collectionBasis || (await isOutgrown(tx, collection, today));
-    if (needsCollection) {
-      await discardCollection(tx, today);
-      await makeCollection(tx, await getCensus(), occasion, collectionBasis);
-      collection = await readVisibleCollection(tx, today);
-    }
-    if (!collection) return readEdition(tx, today);
-
-    const hasHero = intersection(collection.heroIds, assetIdsOf(collection.photos)).length > 0;
-    if (isForeground || !hasHero) await redrawHero(tx, collection, occasion);
-
-    // Suggestions lean on trips and place names, so they stay provisional for longer.
-    const basis = basisOf(settings.firstIndex === 'done');
-    if (needsCollection || (await readSuggestions(tx, today))?.basis !== basis) {
-      await makeSuggestions(tx, { census: await getCensus(), collection }, occasion, basis);
-    }
-    return readEdition(tx, today);
+/** For a launch or a foreground: draws a new hero. */
+export function startVisit(services: TodayServices): Promise<void> {
+  return services.db.write(async (tx) => {
+    await prepareToday(tx, services, { wantsNewHero: true });
   });
+}
+
+/** In one turn of the queue, so that Home waits for one batch of indexing at most. */
+export function loadEdition(services: TodayServices): Promise<Edition> {
+  return services.db.write(async (tx) =>
+    readEdition(tx, await prepareToday(tx, services, { wantsNewHero: false })),
+  );
+}
+
+/** Makes whatever today still lacks, and resolves to the date. */
+async function prepareToday(
+  tx: Transaction,
+  { clock, locale, random }: TodayServices,
+  { wantsNewHero }: { wantsNewHero: boolean },
+): Promise<Day> {
+  const today = todayOn(clock);
+  const settings = await readSettings(tx);
+  const hemisphere = resolveHemisphere(settings.hemisphere, locale.region());
+  const occasion = { today, hemisphere, random };
+  const getCensus = once(() => readCensus(tx, today));
+  const basisOf = (isFinal: boolean): string =>
+    `${hemisphere} ${isFinal ? 'final' : 'provisional'}`;
+
+  const collectionBasis = basisOf(settings.firstIndex !== 'running');
+  let collection = await readVisibleCollection(tx, today);
+  const needsCollection =
+    collection?.basis !== collectionBasis || (await isOutgrown(tx, collection, today));
+  if (needsCollection) {
+    await discardCollection(tx, today);
+    await makeCollection(tx, await getCensus(), occasion, collectionBasis);
+    collection = await readVisibleCollection(tx, today);
+  }
+  if (!collection) return today;
+
+  const hasHero = intersection(collection.heroIds, assetIdsOf(collection.photos)).length > 0;
+  if (wantsNewHero || !hasHero) await redrawHero(tx, collection, occasion);
+
+  // Suggestions lean on trips and place names, so they stay provisional for longer.
+  const basis = basisOf(settings.firstIndex === 'done');
+  if (needsCollection || (await readSuggestions(tx, today))?.basis !== basis) {
+    await makeSuggestions(tx, { census: await getCensus(), collection }, occasion, basis);
+  }
+  return today;
 }
 
 async function readEdition(reader: Reader, date: Day): Promise<Edition> {
